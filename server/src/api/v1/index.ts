@@ -1,0 +1,37 @@
+import express, { Router } from 'express';
+import { MAX_JSON_BODY_BYTES } from '../../config/limits';
+import type { ServerContext } from '../../context';
+import { createNotFoundError } from '../../HttpError';
+import { requireUser } from '../../middleware/authenticate';
+import { createAuthRouter } from './auth';
+import { createHealthRouter } from './health';
+import { createMediaRouter } from './media';
+import { createProfileRouter } from './profile';
+import { createProgressRouter } from './progress';
+import { createRoutinesRouter } from './routines';
+import { createSessionsRouter } from './sessions';
+import { createStudioRouter } from './studio';
+import { createSubscriptionsRouter } from './subscriptions';
+
+/** Routers declare full paths and are mounted without a prefix, so that the routes can be enumerated. */
+export function createApiRouter(context: ServerContext): Router {
+  const router = Router();
+  router.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+
+  router.use(createHealthRouter(context));
+  router.use(createMediaRouter(context));
+  router.use(createAuthRouter(context));
+
+  router.use(requireUser(context));
+  router.use(createRoutinesRouter(context));
+  router.use(createSessionsRouter(context));
+  router.use(createProgressRouter(context));
+  router.use(createProfileRouter());
+  router.use(createSubscriptionsRouter(context));
+  router.use(createStudioRouter(context));
+
+  router.use(() => {
+    throw createNotFoundError('Route');
+  });
+  return router;
+}

@@ -1,0 +1,21 @@
+import { Router } from 'express';
+import { progressSchema } from '@glowstep/core/contract/progress';
+import type { ServerContext } from '../../context';
+import { listProgress, saveProgress } from '../../controllers/progress';
+import { getCurrentUser } from '../../middleware/authenticate';
+import { parseInput } from '../../middleware/parseInput';
+
+export function createProgressRouter(context: ServerContext): Router {
+  const router = Router();
+
+  router.get('/progress', async (_request, response) => {
+    response.json(await listProgress(context, getCurrentUser(response).id));
+  });
+
+  router.post('/progress', async (request, response) => {
+    await saveProgress(context, getCurrentUser(response).id, parseInput(progressSchema, request.body));
+    response.status(204).end();
+  });
+
+  return router;
+}

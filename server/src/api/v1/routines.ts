@@ -1,0 +1,22 @@
+import { Router } from 'express';
+import { pageQuerySchema } from '@glowstep/core/contract/paging';
+import type { ServerContext } from '../../context';
+import { getRoutine, listRoutines } from '../../controllers/routines';
+import { getCurrentUser } from '../../middleware/authenticate';
+import { parseId } from '../../middleware/parseId';
+import { parseInput } from '../../middleware/parseInput';
+
+export function createRoutinesRouter(context: ServerContext): Router {
+  const router = Router();
+
+  router.get('/routines', async (request, response) => {
+    const { cursor } = parseInput(pageQuerySchema, request.query);
+    response.json(await listRoutines(context, cursor));
+  });
+
+  router.get('/routines/:routineId', async (request, response) => {
+    response.json(await getRoutine(context, getCurrentUser(response).id, parseId(request.params.routineId)));
+  });
+
+  return router;
+}

@@ -1,0 +1,35 @@
+import { Router } from 'express';
+import { pageQuerySchema } from '@glowstep/core/contract/paging';
+import { historyDeletionSchema, sessionSchema } from '@glowstep/core/contract/sessions';
+import type { ServerContext } from '../../context';
+import { deleteSession, deleteSessionsUntil, listSessions, saveSession } from '../../controllers/sessions';
+import { getCurrentUser } from '../../middleware/authenticate';
+import { parseId } from '../../middleware/parseId';
+import { parseInput } from '../../middleware/parseInput';
+
+export function createSessionsRouter(context: ServerContext): Router {
+  const router = Router();
+
+  router.get('/sessions', async (request, response) => {
+    const { cursor } = parseInput(pageQuerySchema, request.query);
+    response.json(await listSessions(context, getCurrentUser(response).id, cursor));
+  });
+
+  router.post('/sessions', async (request, response) => {
+    await saveSession(context, getCurrentUser(response), parseInput(sessionSchema, request.body));
+    response.status(204).end();
+  });
+
+  router.delete('/sessions', async (request, response) => {
+    const { until } = parseInput(historyDeletionSchema, request.query);
+    await deleteSessionsUntil(getCurrentUser(response).id, until);
+    response.status(204).end();
+  });
+
+  router.delete('/sessions/:sessionId', async (request, response) => {
+    await deleteSession(getCurrentUser(response).id, parseId(request.params.sessionId));
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,76 @@
+import { Op, QueryTypes } from 'sequelize';
+import type { Page } from '@glowstep/core/contract/paging';
+import {
+  HISTORY_PAGE_SIZE,
+  type Session as SessionResponse,
+  type SessionUpload,
+} from '@glowstep/core/contract/sessions';
+import type { ServerContext } from '../context';
+import { Session } from '../models/Session';
+import type { UserRecord } from '../models/User';
+import { assertChapterWasPublished } from '../queries/publishedChapters';
+import { createPage, decodeCursor } from '../queries/keysetPaging';
+
+const TOMBSTONE = {
+  chapterId: null,
+  mode: null,
+  tempo: null,
+  durationSec: null,
+  score: null,
+  caloriesKcal: null,
+  startedAt: null,
+  tips: null,
+};
+
+/** Merges by maximum, so repeated and reordered posts converge. A tombstone is never overwritten. */
+export async function saveSession(
+  { sequelize }: ServerContext,
+  user: UserRecord,
+  session: SessionUpload,
+): Promise<void> {
+  if (!user.saveHistory) return;
+  await assertChapterWasPublished(sequelize, session.chapterId);
+  await sequelize.query(
+    `INSERT INTO sessions AS stored
+       (user_id, id, chapter_id, mode, tempo, duration_sec, score, calories_kcal, started_at, tips)
+     VALUES ($userId, $id, $chapterId, $mode, $tempo, $durationSec, $score, $caloriesKcal, $startedAt, $tips)
+     ON CONFLICT (user_id, id) DO UPDATE SET
+       duration_sec = greatest(stored.duration_sec, excluded.duration_sec),
+       score = greatest(stored.score, excluded.score),
+       calories_kcal = greatest(stored.calories_kcal, excluded.calories_kcal),
+       tips = CASE WHEN excluded.duration_sec >= stored.duration_sec AND excluded.tips <> '{}'
+                   THEN excluded.tips ELSE stored.tips END
+     WHERE stored.started_at IS NOT NULL`,
+    { bind: { ...session, userId: user.id } },
+  );
+}
+
+export async function listSessions(
+  { sequelize }: ServerContext,
+  userId: string,
+  cursor?: string,
+): Promise<Page<SessionResponse>> {
+  const rows = await sequelize.query<Omit<SessionResponse, 'startedAt'> & { startedAt: Date }>(
+    `SELECT sessions.id, chapter_id AS "chapterId", mode, tempo, duration_sec AS "durationSec", score,
+            calories_kcal AS "caloriesKcal", started_at AS "startedAt", tips,
+            routine_id AS "routineId", routines.title AS "routineTitle", chapters.title AS "chapterTitle"
+     FROM sessions
+     JOIN chapters ON chapters.id = chapter_id
+     JOIN routines ON routines.id = routine_id
+     WHERE user_id = $1 AND started_at IS NOT NULL AND (started_at, sessions.id) < ($2, $3)
+     ORDER BY started_at DESC, sessions.id DESC
+     LIMIT $4`,
+    { bind: [userId, ...decodeCursor(cursor), HISTORY_PAGE_SIZE + 1], type: QueryTypes.SELECT },
+  );
+  const items = rows.map((row) => ({ ...row, startedAt: row.startedAt.toISOString() }));
+  return createPage(items, HISTORY_PAGE_SIZE, ({ startedAt, id }) => [startedAt, id]);
+}
+
+/** Also leaves a tombstone for an id that has not arrived yet, because its post may still be in flight. */
+export async function deleteSession(userId: string, id: string): Promise<void> {
+  await Session.upsert({ userId, id, ...TOMBSTONE });
+}
+
+export async function deleteSessionsUntil(userId: string, until: string): Promise<void> {
+  await Session.update(TOMBSTONE, { where: { userId, startedAt: { [Op.lte]: until } } });
+}
