@@ -1,0 +1,39 @@
+import { TextInput, View } from 'react-native';
+import { SIGN_IN_CODE_LENGTH } from '@glowstep/core/contract/auth';
+import { AppText } from '../text/AppText';
+
+interface CodeFieldProps {
+  label: string;
+  value: string;
+  onChange: (digits: string) => void;
+}
+
+/** One real input over six drawn boxes, so that paste, autofill and backspace work as the platform's do. */
+export function CodeField({ label, value, onChange }: CodeFieldProps) {
+  const activeIndex = Math.min(value.length, SIGN_IN_CODE_LENGTH - 1);
+  return (
+    <View>
+      <View className="flex-row gap-2" aria-hidden>
+        {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            className={`min-h-[60px] flex-1 items-center justify-center rounded-xl bg-card ${index === activeIndex ? 'border-2 border-accent' : 'border border-outline'}`}
+          >
+            <AppText variant="title">{value[index]}</AppText>
+          </View>
+        ))}
+      </View>
+      <TextInput
+        aria-label={label}
+        value={value}
+        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        caretHidden
+        // iOS sends no touches to a view with an opacity of 0.01 or less.
+        className="absolute inset-0 text-[1rem] text-transparent opacity-[0.02]"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { getApiError, isNetworkError } from '../../services/apiErrors';
+
+/** Returns a function that puts any failed request into the user's words. */
+export function useErrorMessage(): (error: unknown) => string {
+  const { t } = useTranslation();
+  return (error) => {
+    if (isNetworkError(error)) return t('errors.offline');
+    const apiError = getApiError<{ retryAfterSec: number }>(error);
+    switch (apiError?.code) {
+      case 'rateLimited':
+        return t('errors.rateLimited', { count: Math.ceil((apiError.details?.retryAfterSec ?? 60) / 60) });
+      case 'unavailable':
+      case 'notFound':
+      case 'forbidden':
+        return t(`errors.${apiError.code}`);
+      default:
+        return t('errors.failed');
+    }
+  };
+}

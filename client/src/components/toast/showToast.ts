@@ -1,0 +1,5 @@
+import Toast from 'react-native-toast-message';
+
+export function showToast(type: 'success' | 'error', message: string): void {
+  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 6000 : 3000 });
+}
