@@ -1,0 +1,4 @@
+export function applySigmoid(logit: number): number {
+  'worklet';
+  return 1 / (1 + Math.exp(-logit));
+}
