@@ -7,6 +7,7 @@ import {
   type CodeVerification,
   type SignInResult,
 } from '@glowstep/core/contract/auth';
+import { UnknownRecipientError, type SignInCodeMessage } from '../adapters/Mailer';
 import type { ServerContext } from '../context';
 import { HttpError } from '../HttpError';
 import { SignInCode } from '../models/SignInCode';
@@ -22,6 +23,21 @@ function hashCredentials({ settings }: ServerContext, { email, code }: CodeVerif
   };
 }
 
+async function deliverSignInCode(
+  { mailer, logger }: ServerContext,
+  message: SignInCodeMessage,
+): Promise<void> {
+  try {
+    await mailer.sendSignInCode(message);
+  } catch (error) {
+    if (error instanceof UnknownRecipientError) {
+      throw new HttpError(400, 'invalidRequest', error.message, { fields: { email: { key: 'email' } } });
+    }
+    logger.error({ err: error }, 'Sign-in e-mail failed');
+    throw new HttpError(503, 'mailUnavailable', 'The sign-in e-mail could not be sent.');
+  }
+}
+
 /** Never reads the users table, so neither the response nor its timing reveals whether an account exists. */
 export async function sendSignInCode(
   context: ServerContext,
@@ -31,9 +47,10 @@ export async function sendSignInCode(
   await consumeRateLimit(context, 'codeSendsPerClient', clientAddress);
   await consumeRateLimit(context, 'codeSendsPerEmail', email);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  // Delivery comes first, so that a failed one leaves the previous code valid.
+  await deliverSignInCode(context, { email, code, language });
   const expiresAt = new Date(Date.now() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000);
   await SignInCode.upsert({ ...hashCredentials(context, { email, code }), expiresAt });
-  await context.mailer.sendSignInCode({ email, code, language });
 }
 
 /** Checks and deletes the code in one statement, so only one of several parallel attempts succeeds. */
