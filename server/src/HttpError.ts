@@ -10,6 +10,10 @@ export class HttpError extends Error {
   ) {
     super(message);
   }
+
+  toBody(): ApiErrorBody {
+    return { error: { code: this.code, message: this.message, ...this.extras } };
+  }
 }
 
 export function createNotFoundError(resourceName: string): HttpError {

@@ -1,12 +1,15 @@
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { access, constants, mkdir } from 'node:fs/promises';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './app';
-import { connectDatabase, migrateDatabase } from './config/database';
+import { openDatabase } from './config/database';
+import { ConfigurationError } from './config/environment';
 import type { ServerSettings } from './config/settings';
 import type { ServerAdapters, ServerContext } from './context';
+import { scheduleExpiredRowDeletion } from './jobs/deleteExpiredRows';
 import { startJobQueue } from './jobs/jobQueue';
+import { startHttpServer } from './startHttpServer';
 
 export interface RunningServer {
   context: ServerContext;
@@ -15,25 +18,36 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
+  try {
+    await mkdir(mediaDirectory, { recursive: true });
+    await access(mediaDirectory, constants.R_OK | constants.W_OK);
+  } catch (error) {
+    throw new ConfigurationError(`MEDIA_DIRECTORY must be a writable directory: ${(error as Error).message}`);
+  }
+}
+
 export async function startServer(
   settings: ServerSettings,
   adapters: ServerAdapters,
   webHandler: RequestHandler,
 ): Promise<RunningServer> {
-  const sequelize = connectDatabase(settings.databaseUrl);
-  await migrateDatabase(sequelize);
+  await prepareMediaDirectory(settings.mediaDirectory);
+  const sequelize = await openDatabase(settings.databaseUrl);
   const jobQueue = await startJobQueue(settings.databaseUrl, adapters.logger);
   const context: ServerContext = { ...adapters, settings, sequelize, jobQueue };
+  await scheduleExpiredRowDeletion(context);
 
-  const httpServer = createServer(createApp(context, webHandler)).listen(settings.port, settings.host);
-  await once(httpServer, 'listening');
+  const listener = await startHttpServer(createApp(context, webHandler), settings.host, settings.port);
+  const { port } = listener.httpServer.address() as AddressInfo;
+  adapters.logger.info({ host: settings.host, port, publicUrl: settings.publicUrl }, 'Server started');
 
   async function stop(): Promise<void> {
-    httpServer.close();
-    httpServer.closeAllConnections();
+    await listener.stop();
     await jobQueue.stop({ graceful: false });
     await sequelize.close();
+    adapters.logger.info('Server stopped');
   }
 
-  return { context, httpServer, port: (httpServer.address() as AddressInfo).port, stop };
+  return { context, httpServer: listener.httpServer, port, stop };
 }

@@ -35,7 +35,7 @@ export function createTextField(maxLength: number) {
 function parseDecimal(text: string): number | null {
   const normalized = text.trim().replace(',', '.');
   if (normalized === '') return null;
-  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalized) ? Number(normalized) : NaN;
+  return /^[+-]?(\d+(\.\d*)?|\.\d+)$/.test(normalized) ? Number(normalized) : NaN;
 }
 
 /** A number from `min` to `max`. Typed text may use a decimal comma; blank text casts to null. */

@@ -1,8 +1,17 @@
 import { ConfigurationError, loadEnvironmentFile } from '../config/environment';
+import { isDatabaseOutage } from '../queries/databaseOutage';
+
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+
+/** pg-boss does not await the query that records a job's outcome. Such a job expires and is retried. */
+function ignoreDatabaseOutage(reason: unknown): void {
+  if (!isDatabaseOutage(reason)) throw reason;
+}
 
 /** Runs a command's main function with `.env` loaded, and exits with status 1 if it fails. */
 export async function runCommand(main: () => Promise<void>): Promise<void> {
   loadEnvironmentFile();
+  process.on('unhandledRejection', ignoreDatabaseOutage);
   try {
     await main();
   } catch (error) {
@@ -11,10 +20,14 @@ export async function runCommand(main: () => Promise<void>): Promise<void> {
   }
 }
 
-/** Resolves on SIGINT or SIGTERM, or when the parent process that forked this one is gone. */
-export function waitForShutdownSignal(): Promise<void> {
-  return new Promise((resolve) => {
-    for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, () => resolve());
+/**
+ * Resolves on SIGINT or SIGTERM, or when the parent process that forked this one is gone.
+ * A process that is still running `SHUTDOWN_TIMEOUT_MS` later exits with status 1.
+ */
+export async function waitForShutdownSignal(): Promise<void> {
+  await new Promise((resolve) => {
+    for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, resolve);
     process.channel?.unref();
   });
+  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
 }

@@ -1,58 +1,37 @@
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { Sequelize, type Transaction } from 'sequelize';
-import { Umzug } from 'umzug';
+import { ConnectionError, Sequelize } from 'sequelize';
 import { initializeModels } from '../models';
+import { ConfigurationError } from './environment';
+import { migrateDatabase } from './migrateDatabase';
 
-const MIGRATION_DIRECTORY = path.join(import.meta.dirname, '../migrations');
+/** Without these, a request waits forever for a database that has stopped answering. */
+export const DATABASE_TIMEOUTS = { connectionTimeoutMillis: 10_000, query_timeout: 15_000 };
 
-export function connectDatabase(databaseUrl: string): Sequelize {
-  const sequelize = new Sequelize(databaseUrl, {
+function createSequelize(databaseUrl: string, timeouts: typeof DATABASE_TIMEOUTS): Sequelize {
+  return new Sequelize(databaseUrl, {
     logging: false,
     define: { underscored: true, timestamps: false },
-    pool: { max: 10, acquire: 10_000 },
-    dialectOptions: { connectionTimeoutMillis: 5000 },
+    pool: { max: 10, acquire: timeouts.connectionTimeoutMillis },
+    dialectOptions: { ...timeouts },
   });
+}
+
+/** Applies pending migrations, then returns the connection pool that the models are bound to. */
+export async function openDatabase(databaseUrl: string): Promise<Sequelize> {
+  // A migration may run for longer than any request's query.
+  const migrationPool = createSequelize(databaseUrl, { ...DATABASE_TIMEOUTS, query_timeout: 0 });
+  try {
+    await migrateDatabase(migrationPool);
+  } catch (error) {
+    if (!(error instanceof ConnectionError)) throw error;
+    const { host, port } = migrationPool.config;
+    throw new ConfigurationError(
+      `Cannot connect to PostgreSQL at ${host}:${port}: ${error.message || 'connection refused'}.\n` +
+        'Check that it is running and that DATABASE_URL is correct.',
+    );
+  } finally {
+    await migrationPool.close();
+  }
+  const sequelize = createSequelize(databaseUrl, DATABASE_TIMEOUTS);
   initializeModels(sequelize);
   return sequelize;
-}
-
-function createMigrator(sequelize: Sequelize, transaction: Transaction): Umzug {
-  const runSql = (sql: string, bind?: string[]) => sequelize.query(sql, { transaction, bind });
-  return new Umzug({
-    logger: undefined,
-    migrations: {
-      glob: ['*.ts', { cwd: MIGRATION_DIRECTORY }],
-      resolve: ({ name }) => ({
-        name: path.parse(name).name,
-        async up() {
-          const moduleUrl = pathToFileURL(path.join(MIGRATION_DIRECTORY, name)).href;
-          const { sql } = (await import(moduleUrl)) as { sql: string };
-          await runSql(sql);
-        },
-      }),
-    },
-    // Umzug's SequelizeStorage writes outside the transaction, so it could record a rolled-back migration.
-    storage: {
-      async executed() {
-        await runSql('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
-        const [rows] = await runSql('SELECT name FROM migrations');
-        return (rows as { name: string }[]).map(({ name }) => name);
-      },
-      async logMigration({ name }) {
-        await runSql('INSERT INTO migrations VALUES ($1)', [name]);
-      },
-      async unlogMigration({ name }) {
-        await runSql('DELETE FROM migrations WHERE name = $1', [name]);
-      },
-    },
-  });
-}
-
-/** Applies pending migrations atomically. The advisory lock serialises processes that start together. */
-export async function migrateDatabase(sequelize: Sequelize): Promise<void> {
-  await sequelize.transaction(async (transaction) => {
-    await sequelize.query("SELECT pg_advisory_xact_lock(hashtext('glowstep.migrations'))", { transaction });
-    await createMigrator(sequelize, transaction).up();
-  });
 }

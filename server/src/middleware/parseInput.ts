@@ -1,15 +1,40 @@
-import type { AnyObjectSchema, InferType } from 'yup';
+import { ArraySchema, ObjectSchema, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { HttpError } from '../HttpError';
+
+function isObject(value: unknown): value is object {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/**
+ * Drops unknown keys, and rejects an object or array where `schema` has none. yup casts before it
+ * validates, and throws a TypeError on a key such as "constructor" or on an object in place of a string.
+ */
+function matchStructure(schema: unknown, value: unknown, path: string): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (schema instanceof ArraySchema && Array.isArray(value)) {
+    return value.map((item, index) => matchStructure(schema.innerType, item, `${path}[${index}]`));
+  }
+  if (schema instanceof ObjectSchema && isObject(value)) {
+    const knownEntries = Object.entries(value).filter(([key]) => Object.hasOwn(schema.fields, key));
+    return Object.fromEntries(
+      knownEntries.map(([key, item]) => [
+        key,
+        matchStructure(schema.fields[key], item, path ? `${path}.${key}` : key),
+      ]),
+    );
+  }
+  throw new ValidationError('Unexpected object or array.', undefined, path);
+}
 
 /** Validates a request body or query against a contract schema. Unknown keys are dropped. */
 export function parseInput<Schema extends AnyObjectSchema>(
   schema: Schema,
   input: unknown,
 ): InferType<Schema> {
-  if (typeof input !== 'object' || input === null || Array.isArray(input)) {
-    throw new HttpError(400, 'invalidRequest', 'The request body must be a JSON object.');
-  }
-  // yup looks up every input key in a plain object, so a key such as "constructor" would make it throw.
-  const knownEntries = Object.entries(input).filter(([key]) => Object.hasOwn(schema.fields, key));
-  return schema.validateSync(Object.fromEntries(knownEntries), { abortEarly: false, stripUnknown: true });
+  if (!isObject(input)) throw new HttpError(400, 'invalidRequest', 'The request body must be a JSON object.');
+  return schema.validateSync(matchStructure(schema, input, ''), {
+    abortEarly: false,
+    stripUnknown: true,
+    disableStackTrace: true,
+  });
 }
