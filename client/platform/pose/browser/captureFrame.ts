@@ -1,0 +1,32 @@
+import type { Size } from '@glowstep/core/pose/types';
+
+export interface CapturedFrame {
+  image: ImageBitmap;
+  frameSize: Size;
+  /** On the `Date.now()` clock. */
+  capturedAtMs: number;
+}
+
+const FRAME_TIMEOUT_MS = 15_000;
+
+/** Rejects when the camera is unplugged, loses its permission or stalls. */
+function waitForFrame(video: HTMLVideoElement): Promise<VideoFrameCallbackMetadata> {
+  return new Promise((resolve, reject) => {
+    const rejectFrame = () => reject(new Error('The camera stopped delivering frames.'));
+    if (video.ended) return rejectFrame();
+    const timeout = setTimeout(rejectFrame, FRAME_TIMEOUT_MS);
+    video.onended = rejectFrame;
+    video.requestVideoFrameCallback((_, metadata) => {
+      clearTimeout(timeout);
+      resolve(metadata);
+    });
+  });
+}
+
+/** Resolves to the next frame that the camera delivers, so a frame is never older than the call. */
+export async function captureFrame(video: HTMLVideoElement): Promise<CapturedFrame> {
+  const { captureTime, presentationTime } = await waitForFrame(video);
+  const capturedAtMs = Date.now() - (performance.now() - (captureTime ?? presentationTime));
+  const image = await createImageBitmap(video);
+  return { image, frameSize: { width: image.width, height: image.height }, capturedAtMs };
+}
