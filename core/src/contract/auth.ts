@@ -12,7 +12,7 @@ export const emailField = string()
   .required(createMessage('required'))
   .max(254, createMessage('email'))
   .email(createMessage('email'))
-  .matches(/@.+\..+/, { message: createMessage('email'), excludeEmptyString: true });
+  .matches(/@[^@.]+\./, { message: createMessage('email'), excludeEmptyString: true });
 
 /** POST /auth/codes, answered with 204. */
 export const codeRequestSchema = object({
