@@ -7,6 +7,7 @@ import { TEST_LOGINS } from '../testLogins';
 import { createDevSettings } from './devSettings';
 import { findFreePort } from './findFreePort';
 import { startMetro } from './metro';
+import { addRuntimeFiles } from './runtimeFiles';
 import { startDevServer } from './startDevServer';
 
 const DEFAULT_PORT = 3000;
@@ -27,7 +28,7 @@ await runCommand(async () => {
   // Metro cannot set the cross-origin isolation headers, so the API server proxies it.
   const metroUrl = new URL(`http://localhost:${await findFreePort()}`);
   const metroProxy = createProxyMiddleware({ target: metroUrl.href, ws: true });
-  const server = await startDevServer(settings, metroProxy);
+  const server = await startDevServer(settings, addRuntimeFiles(metroProxy));
   const worker = forkWorker(settings);
   const metro = startMetro(metroUrl);
 

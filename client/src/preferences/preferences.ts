@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { boolean, object, type InferType } from 'yup';
 import { LANGUAGES } from '@glowstep/core/contract/enums';
 import { createEnumField } from '@glowstep/core/contract/fields';
+import { createStoredFormat } from '../storage/storedFormat';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
@@ -19,6 +20,8 @@ const preferencesSchema = object({
 /** Settings of the device, shared by every account that signs in on it. */
 export type Preferences = InferType<typeof preferencesSchema>;
 
+const storedFormat = createStoredFormat(1, preferencesSchema);
+
 let preferences: Preferences = preferencesSchema.getDefault();
 const listeners = new Set<() => void>();
 
@@ -32,13 +35,13 @@ export function subscribeToPreferences(listener: () => void): () => void {
 }
 
 export async function loadPreferences(): Promise<void> {
-  preferences = preferencesSchema.cast(JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}'));
+  preferences = storedFormat.parse(await AsyncStorage.getItem(STORAGE_KEY)) ?? preferences;
 }
 
 export function updatePreferences(update: Partial<Preferences>): void {
   preferences = { ...preferences, ...update };
   for (const listener of listeners) listener();
-  void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(preferences));
+  void AsyncStorage.setItem(STORAGE_KEY, storedFormat.serialize(preferences));
 }
 
 export function usePreferences(): Preferences {

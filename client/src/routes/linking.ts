@@ -1,11 +1,18 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { STYLES } from '@glowstep/core/contract/enums';
 import type { RootStackParams } from './params';
 
 const PREFIXES = ['glowstep://'];
+const LEGAL_PATHS = { Privacy: 'privacy', Terms: 'terms' };
+
+const EXPLORE_PATH = {
+  path: 'explore',
+  parse: { styles: (text: string) => STYLES.filter((style) => text.split(',').includes(style)) },
+};
 
 export const SIGNED_OUT_LINKING: LinkingOptions<RootStackParams> = {
   prefixes: PREFIXES,
-  config: { initialRouteName: 'Welcome', screens: { Welcome: '', CodeEntry: 'code' } },
+  config: { initialRouteName: 'Welcome', screens: { Welcome: '', CodeEntry: 'code', ...LEGAL_PATHS } },
 };
 
 export const SIGNED_IN_LINKING: LinkingOptions<RootStackParams> = {
@@ -17,7 +24,7 @@ export const SIGNED_IN_LINKING: LinkingOptions<RootStackParams> = {
       Tabs: {
         screens: {
           HomeTab: { screens: { Home: '' } },
-          ExploreTab: { screens: { Explore: 'explore' } },
+          ExploreTab: { screens: { Explore: EXPLORE_PATH } },
           ProgressTab: {
             initialRouteName: 'Progress',
             screens: { Progress: 'progress', FinishedRoutines: 'progress/finished' },
@@ -29,8 +36,6 @@ export const SIGNED_IN_LINKING: LinkingOptions<RootStackParams> = {
               EditProfile: 'profile/edit',
               Appearance: 'profile/appearance',
               Language: 'profile/language',
-              Privacy: 'profile/privacy',
-              Terms: 'profile/terms',
               Licences: 'profile/licences',
             },
           },
@@ -39,6 +44,7 @@ export const SIGNED_IN_LINKING: LinkingOptions<RootStackParams> = {
       Onboarding: 'onboarding',
       RoutineDetail: 'routines/:routineId',
       Paywall: 'subscribe',
+      ...LEGAL_PATHS,
       Practice: 'routines/:routineId/chapters/:chapterId/:mode(watch|match|move|memory)',
       WholeRoutine: 'routines/:routineId/whole',
       Studio: 'studio',

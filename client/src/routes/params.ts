@@ -4,7 +4,7 @@ import type { PracticeMode, Style } from '@glowstep/core/contract/enums';
 
 export type HomeStackParams = { Home: undefined };
 
-export type ExploreStackParams = { Explore: { style?: Style } | undefined };
+export type ExploreStackParams = { Explore: { styles?: Style[] } | undefined };
 
 export type ProgressStackParams = { Progress: undefined; FinishedRoutines: undefined };
 
@@ -13,8 +13,6 @@ export type ProfileStackParams = {
   EditProfile: undefined;
   Appearance: undefined;
   Language: undefined;
-  Privacy: undefined;
-  Terms: undefined;
   Licences: undefined;
 };
 
@@ -32,6 +30,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   RoutineDetail: { routineId: string };
   Paywall: undefined;
+  Privacy: undefined;
+  Terms: undefined;
   Practice: { routineId: string; chapterId: string; mode: PracticeMode | 'memory' };
   WholeRoutine: { routineId: string };
   Studio: undefined;

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { usePreferences } from '../preferences/preferences';
 import { ThemeScope } from './ThemeScope';
 
@@ -12,7 +12,7 @@ export function AppTheme({ children }: { children: ReactNode }) {
   return (
     <ThemeScope scheme={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <View className="flex-1 bg-page">{children}</View>
     </ThemeScope>
   );
 }

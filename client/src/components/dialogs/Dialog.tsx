@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { Card } from '../layout/Card';
 import { AppText } from '../text/AppText';
@@ -24,20 +24,23 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
       onRequestClose={onDismiss}
     >
       <ThemeScope>
-        <ScrollView
-          className="bg-scrim"
-          contentContainerClassName="grow items-center justify-center px-4 py-14"
-        >
-          <Card className="w-full max-w-[420px] gap-3 p-5">
-            <AppText variant="heading">{title}</AppText>
-            {message ? (
-              <AppText color="quiet" className="mb-1">
-                {message}
-              </AppText>
-            ) : null}
-            {children}
-          </Card>
-        </ScrollView>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="bg-scrim"
+            contentContainerClassName="grow items-center justify-center px-4 py-14"
+          >
+            <Card className="w-full max-w-[420px] gap-3 p-5">
+              <AppText variant="heading">{title}</AppText>
+              {message ? (
+                <AppText color="quiet" className="mb-1">
+                  {message}
+                </AppText>
+              ) : null}
+              {children}
+            </Card>
+          </ScrollView>
+        </KeyboardAvoidingView>
       </ThemeScope>
     </Modal>
   );

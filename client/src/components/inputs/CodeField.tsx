@@ -19,7 +19,7 @@ export function CodeField({ label, value, onChange }: CodeFieldProps) {
             key={index}
             className={`min-h-[60px] flex-1 items-center justify-center rounded-xl bg-card ${index === activeIndex ? 'border-2 border-accent' : 'border border-outline'}`}
           >
-            <AppText variant="title">{value[index]}</AppText>
+            <AppText variant="numeral">{value[index]}</AppText>
           </View>
         ))}
       </View>

@@ -13,6 +13,8 @@ export function useErrorMessage(): (error: unknown) => string {
       case 'unavailable':
       case 'notFound':
       case 'forbidden':
+      case 'invalidCode':
+      case 'mailUnavailable':
         return t(`errors.${apiError.code}`);
       default:
         return t('errors.failed');

@@ -5,6 +5,8 @@ const VARIANT_CLASSES = {
   /** Readable from across the room. */
   display: 'font-strong text-[64px] leading-[72px]',
   title: 'font-strong text-3xl',
+  /** The size of a title, without the heading role. */
+  numeral: 'font-strong text-3xl',
   heading: 'font-strong text-xl',
   label: 'font-strong text-base',
   body: 'font-regular text-base',
@@ -19,6 +21,7 @@ type Variant = keyof typeof VARIANT_CLASSES;
 /** Text that is already large grows less with the system's text size, as on both platforms' own screens. */
 const VARIANT_PROPS: Partial<Record<Variant, TextProps & { 'aria-level'?: number }>> = {
   display: { maxFontSizeMultiplier: 1 },
+  numeral: { maxFontSizeMultiplier: 1.4 },
   title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.4 },
   heading: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 1.7 },
 };

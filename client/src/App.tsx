@@ -1,0 +1,53 @@
+import '../global.css';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './components/toast/ToastHost';
+import type { Adapters } from './interfaces/Adapters';
+import { initializeI18n } from './locales/i18n';
+import { loadPreferences } from './preferences/preferences';
+import { AccountProvider } from './provider/AccountProvider';
+import { AdaptersContext } from './provider/AdaptersContext';
+import { RootNavigator } from './routes/RootNavigator';
+import { AppTheme } from './theme/AppTheme';
+import { loadFonts } from './theme/loadFonts';
+
+void preventAutoHideAsync();
+
+/** The app still starts, with system fonts or default preferences, if either fails to load. */
+async function prepareApp(): Promise<void> {
+  await Promise.allSettled([loadFonts(), loadPreferences()]);
+  await initializeI18n();
+}
+
+interface AppProps {
+  adapters: Adapters;
+  /** Rendered above the screens, inside every provider. */
+  children?: ReactNode;
+}
+
+export function App({ adapters, children }: AppProps) {
+  const [isPrepared, setIsPrepared] = useState(false);
+
+  useEffect(() => {
+    void prepareApp().then(() => setIsPrepared(true));
+  }, []);
+
+  if (!isPrepared) return null;
+  return (
+    <AdaptersContext value={adapters}>
+      <GestureHandlerRootView onLayout={() => void hideAsync()}>
+        <SafeAreaProvider>
+          <AppTheme>
+            <AccountProvider>
+              <RootNavigator />
+              {children}
+            </AccountProvider>
+            <ToastHost />
+          </AppTheme>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AdaptersContext>
+  );
+}

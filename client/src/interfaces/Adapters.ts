@@ -1,0 +1,17 @@
+import type { BillingProvider } from './Billing';
+import type { Connectivity } from './Connectivity';
+import type { MediaStore } from './MediaStore';
+import type { PlatformSignIn } from './PlatformSignIn';
+import type { PoseSource } from './PoseSource';
+import type { TokenStore } from './TokenStore';
+
+/** Everything that the app needs from its platform. An entry point passes these to `App`. */
+export interface Adapters {
+  apiOrigin: string;
+  billing: BillingProvider;
+  connectivity: Connectivity;
+  mediaStore: MediaStore;
+  platformSignIn: PlatformSignIn;
+  poseSource: PoseSource;
+  tokenStore: TokenStore;
+}

@@ -1,0 +1,96 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { lazy, Suspense } from 'react';
+import { View } from 'react-native';
+import { isOnboarded, type User } from '@glowstep/core/contract/profile';
+import { useScreenInsets } from '../components/layout/useScreenInsets';
+import { DelayedSpinner } from '../components/states/DelayedSpinner';
+import { QueryContent } from '../components/states/QueryContent';
+import { useAccount } from '../provider/AccountContext';
+import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { PrivacyScreen, TermsScreen } from '../screens/legal/LegalScreens';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { RoutineDetailScreen } from '../screens/routine/RoutineDetailScreen';
+import { usePurchaseSync } from '../services/entitlement';
+import { useUser } from '../services/profile';
+import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
+import { NavigationRoot } from './NavigationRoot';
+import type { RootStackParams } from './params';
+import { importPracticeScreens } from './screenChunks';
+import { useStackOptions } from './stackOptions';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootStackParams>();
+
+const PracticeScreen = lazy(async () => ({ default: (await importPracticeScreens()).PracticeScreen }));
+const WholeRoutineScreen = lazy(async () => ({
+  default: (await importPracticeScreens()).WholeRoutineScreen,
+}));
+
+const LEGAL_SCREENS = (
+  <>
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Terms" component={TermsScreen} />
+  </>
+);
+
+const CHUNK_FALLBACK = (
+  <View className="flex-1 items-center justify-center">
+    <DelayedSpinner size="large" />
+  </View>
+);
+
+function SignedOutNavigator() {
+  return (
+    <NavigationRoot linking={SIGNED_OUT_LINKING}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="CodeEntry" component={CodeEntryScreen} initialParams={{ email: '' }} />
+        {LEGAL_SCREENS}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}
+
+function SignedInNavigator({ user }: { user: User }) {
+  usePurchaseSync();
+  return (
+    <NavigationRoot linking={SIGNED_IN_LINKING}>
+      <Stack.Navigator
+        screenOptions={useStackOptions()}
+        screenLayout={({ children }) => <Suspense fallback={CHUNK_FALLBACK}>{children}</Suspense>}
+      >
+        {isOnboarded(user) ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="RoutineDetail" component={RoutineDetailScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} options={{ presentation: 'modal' }} />
+            {/* The back swipe would compete with dragging the loop markers. */}
+            <Stack.Group screenOptions={{ gestureEnabled: false }}>
+              <Stack.Screen name="Practice" component={PracticeScreen} />
+              <Stack.Screen name="WholeRoutine" component={WholeRoutineScreen} />
+            </Stack.Group>
+            {LEGAL_SCREENS}
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}
+
+function ProfileGate() {
+  const userQuery = useUser();
+  const insets = useScreenInsets();
+  return (
+    <View className="flex-1" style={userQuery.data ? undefined : insets}>
+      <QueryContent query={userQuery}>{(user) => <SignedInNavigator user={user} />}</QueryContent>
+    </View>
+  );
+}
+
+export function RootNavigator() {
+  return useAccount().userId ? <ProfileGate /> : <SignedOutNavigator />;
+}

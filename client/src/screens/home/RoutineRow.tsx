@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { Routine } from '@glowstep/core/contract/routines';
+import { IconButton } from '../../components/buttons/IconButton';
+import { RoutineCard } from '../../components/routines/RoutineCard';
+import { AppText } from '../../components/text/AppText';
+import { useIsSubscribed } from '../../services/entitlement';
+
+const CELL_WIDTH = 168;
+
+/** Explore lists the rest. */
+const MAX_ROUTINE_COUNT = 20;
+
+interface RoutineRowProps {
+  title: string;
+  routines: Routine[];
+  onSeeAll: () => void;
+}
+
+export function RoutineRow({ title, routines, onSeeAll }: RoutineRowProps) {
+  const { t } = useTranslation('catalogue');
+  const { fontScale } = useWindowDimensions();
+  const isSubscribed = useIsSubscribed();
+  return (
+    <View role="region" aria-label={title} className="-mt-2">
+      <View className="flex-row items-center">
+        <AppText variant="heading" className="flex-1">
+          {title}
+        </AppText>
+        <IconButton icon="chevron-right" label={t('home.seeAll', { title })} onPress={onSeeAll} />
+      </View>
+      {routines.length === 0 ? (
+        <AppText color="quiet">{t('home.emptyStyle')}</AppText>
+      ) : (
+        <View className="-mx-4">
+          <FlashList
+            horizontal
+            data={routines.slice(0, MAX_ROUTINE_COUNT)}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <View className="px-1.5" style={{ width: CELL_WIDTH * Math.min(Math.max(fontScale, 1), 1.5) }}>
+                <RoutineCard routine={item} hasBadge={!isSubscribed} />
+              </View>
+            )}
+            showsHorizontalScrollIndicator={false}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingHorizontal: 10 }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
