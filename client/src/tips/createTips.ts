@@ -2,6 +2,7 @@ import type { NoScoreReason, RunResult } from '@glowstep/core/scoring/types';
 import { selectFixedTips } from '@glowstep/core/tips/fixedTips';
 import type { LoopSuggestion, TipContext, TipMessage } from '@glowstep/core/tips/tipMessage';
 import type { TFunction } from 'i18next';
+import { formatDuration } from '../locales/formatDuration';
 import { onDeviceTipService } from './onDeviceTipService';
 import type { TipService } from './TipService';
 
@@ -40,16 +41,11 @@ export function describeNoScore(reason: NoScoreReason, t: TFunction<'tips'>): Ti
 function translateTip({ kind, headlineKey, hintKey, limb, loop }: TipMessage, t: TFunction<'tips'>): Tip {
   const headline = t(headlineKey, { limb: limb && t(`limb.${limb}`) });
   const hint = hintKey
-    ? t(hintKey, { replace: loop && { ...loop, time: formatTime(loop.range.startMs) } })
+    ? t(hintKey, { replace: loop && { ...loop, time: formatDuration(loop.range.startMs) } })
     : null;
   return { kind, loop: loop ?? null, ...joinText(headline, hint) };
 }
 
 function joinText(headline: string, hint: string | null): TipText {
   return { headline, hint, text: hint ? `${headline}. ${hint}` : headline };
-}
-
-function formatTime(tMs: number): string {
-  const seconds = Math.floor(tMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }

@@ -1,6 +1,8 @@
 import type { PoseTrack } from '../pose/types';
 import type { TimeRange } from '../timing/types';
-import { isWholeBodyVisible, toSkeleton } from './skeleton';
+import { getGuideTimeline } from './guideTimeline';
+import { MAX_UNCOUNTED_SHARE } from './matchScore';
+import { getFrameSpan } from './timeline';
 
 export interface GuideCoverage {
   /** The share of the range, 0–1, in which the guide shows a whole body. */
@@ -8,10 +10,10 @@ export interface GuideCoverage {
   isScorable: boolean;
 }
 
+/** Holds a guide to the visibility that a learner needs for a score. */
 export function getGuideCoverage(guide: PoseTrack, range: TimeRange): GuideCoverage {
-  const frames = guide.frames.filter(
-    ({ tMs, pts }) => tMs >= range.startMs && tMs < range.endMs && isWholeBodyVisible(toSkeleton(pts, guide)),
-  );
-  const share = Math.min(1, (frames.length * 1000) / guide.fps / (range.endMs - range.startMs));
-  return { share, isScorable: share >= 0.6 };
+  const { firstIndex, frameCount } = getFrameSpan(range);
+  const frames = getGuideTimeline(guide, true).slice(firstIndex, firstIndex + frameCount);
+  const share = frames.filter(Boolean).length / Math.max(1, frameCount);
+  return { share, isScorable: share >= 1 - MAX_UNCOUNTED_SHARE };
 }

@@ -1,10 +1,9 @@
 import { getDistance } from './point';
-import { getTorso, normalizeSkeleton, type Skeleton } from './skeleton';
+import { getTorso, MIN_VISIBLE_JOINTS, normalizeSkeleton, type Skeleton } from './skeleton';
 
 /** In torso lengths. */
 export const MATCH_TOLERANCE = 0.15;
-const MIN_COMPARED_JOINTS = 8;
-const MAX_UNCOUNTED_SHARE = 0.4;
+export const MAX_UNCOUNTED_SHARE = 0.4;
 
 /** Per joint: whether it matched, or null when either side does not show it. */
 export type JointMatches = (boolean | null)[];
@@ -21,7 +20,7 @@ export function matchJoints(learner: Skeleton, guide: Skeleton): JointMatches | 
       return joint && target ? getDistance(joint, target) <= MATCH_TOLERANCE : null;
     },
   );
-  return countCompared(matches) >= MIN_COMPARED_JOINTS ? matches : null;
+  return countCompared(matches) >= MIN_VISIBLE_JOINTS ? matches : null;
 }
 
 /** The mean share of matched joints as 0–100, or null when more than 40% of `frames` do not count. */

@@ -5,6 +5,8 @@ import { getDistance, interpolatePoint, type Point } from './point';
 /** The 17 joints in true proportions, y pointing down. A joint that is not visible is null. */
 export type Skeleton = (Point | null)[];
 
+export const MIN_VISIBLE_JOINTS = 8;
+
 export interface Torso {
   hipCenter: Point;
   shoulderCenter: Point;
@@ -38,9 +40,13 @@ export function getTorso(skeleton: Skeleton): Torso | null {
   return length > 0 ? { hipCenter, shoulderCenter, length } : null;
 }
 
-/** An upper body alone has up to 13 visible joints, so a joint count cannot tell this. */
+/** An upper body alone has up to 13 visible joints, so the torso and an ankle are required too. */
 export function isWholeBodyVisible(skeleton: Skeleton): boolean {
-  return getTorso(skeleton) !== null && Boolean(skeleton[JOINT.leftAnkle] ?? skeleton[JOINT.rightAnkle]);
+  return (
+    skeleton.filter(Boolean).length >= MIN_VISIBLE_JOINTS &&
+    getTorso(skeleton) !== null &&
+    Boolean(skeleton[JOINT.leftAnkle] ?? skeleton[JOINT.rightAnkle])
+  );
 }
 
 /** Expresses `skeleton` relative to `origin`, in multiples of `unitLength`. */
@@ -50,10 +56,24 @@ export function normalizeSkeleton(skeleton: Skeleton, origin: Point, unitLength:
   );
 }
 
-/** Reflects about x = 0 and swaps left with right, which alternate after the nose. */
+/** Left and right joints alternate after the nose. */
+export function getOppositeJoint(index: number): number {
+  if (index === JOINT.nose) return index;
+  return index % 2 === 1 ? index + 1 : index - 1;
+}
+
+/** Reflects about x = 0 and swaps left with right. */
 export function mirrorSkeleton(skeleton: Skeleton): Skeleton {
   return skeleton.map((_, index) => {
-    const joint = skeleton[index === JOINT.nose ? index : index + (index % 2 === 1 ? 1 : -1)];
+    const joint = skeleton[getOppositeJoint(index)];
     return joint && { x: -joint.x, y: joint.y };
+  });
+}
+
+/** A joint is visible only when both skeletons show it. */
+export function interpolateSkeleton(from: Skeleton, to: Skeleton, fraction: number): Skeleton {
+  return from.map((joint, index) => {
+    const target = to[index];
+    return joint && target && interpolatePoint(joint, target, fraction);
   });
 }

@@ -24,9 +24,18 @@ export interface BeatScore extends TimeRange {
   score: number | null;
 }
 
+export const STRENGTHS = [
+  'timing',
+  'footwork',
+  'arms',
+  'fullSize',
+  'strongStart',
+  'strongFinish',
+  'posture',
+] as const;
+
 /** Something that was measured to have gone well. */
-export type Strength =
-  'timing' | 'footwork' | 'arms' | 'fullSize' | 'strongStart' | 'strongFinish' | 'posture';
+export type Strength = (typeof STRENGTHS)[number];
 
 export interface RunResult {
   /** 0–100. Null exactly when `reason` is set, which includes a withheld pass. */

@@ -1,5 +1,6 @@
 import { MAX_TIP_COUNT } from '../contract/sessions';
 import { LIMBS } from '../scoring/limbs';
+import { getCountSpan } from '../scoring/passages';
 import type { RunResult } from '../scoring/types';
 import type { TimeRange } from '../timing/types';
 import { BODY_PARTS } from './fixedTips';
@@ -49,17 +50,8 @@ function suggestLoop(
   range: TimeRange,
   { beatGrid, tempo }: TipContext,
 ): Pick<TipMessage, 'hintKey' | 'loop'> {
-  const getCount = (tMs: number) =>
-    (((Math.floor((tMs - beatGrid.firstCountMs) / beatGrid.beatMs) % 8) + 8) % 8) + 1;
-  return {
-    hintKey: 'loop',
-    loop: {
-      range,
-      tempo: Math.min(tempo, DRILL_TEMPO),
-      firstCount: getCount(range.startMs + 1),
-      lastCount: getCount(range.endMs - 1),
-    },
-  };
+  const loop = { range, tempo: Math.min(tempo, DRILL_TEMPO), ...getCountSpan(range, beatGrid) };
+  return { hintKey: 'loop', loop };
 }
 
 function pickCyclically<Item>(items: readonly Item[], index: number): Item {

@@ -1,0 +1,90 @@
+import { findBestLag, getCorrelation, getMovementRatio, measureMotion, type LimbMotion } from './limbMotion';
+import { ARMS, LEGS, LIMBS } from './limbs';
+import { MATCH_TOLERANCE } from './matchScore';
+import { mapGuide, type Run } from './run';
+import { mirrorSkeleton } from './skeleton';
+import { findMaxBy, listIntegers } from './statistics';
+import { MAX_SIZE_RATIO } from './styleFit';
+import type { Mismatch } from './types';
+
+/** Real attempts at a choreography correlate with it above this, and other dances below. */
+export const MIN_FOLLOWING_CORRELATION = 0.42;
+/** By this much another reading of the run must correlate better to be believed. */
+const CLEAR_CORRELATION_GAIN = 0.2;
+/** Sway and pose-model jitter move a resting limb by up to 0.1 torso lengths. */
+export const RESTING_VARIANCE = 0.1 ** 2;
+/** Beside a big dance, fidgeting also counts as rest: these are shares of the guide's movement. */
+const MAX_STANDING_RATIO = 0.3;
+const MAX_RESTING_RATIO = 0.65;
+/** A limb that reproduces less than this share of the guide's moves is not dancing them. */
+const MIN_DANCING_SLOPE = 0.24;
+/** Marking is the right shapes made small, so its size limit falls with the correlation. */
+const MARKING_RATIO_PER_CORRELATION = 0.78;
+
+export interface MismatchInput {
+  run: Run;
+  lag: number;
+  allowedLags: number[];
+  framesPerBeat: number;
+}
+
+/** Holding still is right where the guide holds a pose too. */
+export function isStandingStill(motion: LimbMotion): boolean {
+  return isIgnoringGuide(motion) && isNearlyStill(motion, MAX_STANDING_RATIO);
+}
+
+/**
+ * Nine of the 17 joints hardly move, so the formula alone would pass some runs that are not the dance.
+ * Returns the most specific way in which this run is not, or null.
+ */
+export function findMismatch(input: MismatchInput): Mismatch | null {
+  const { run, lag } = input;
+  const motion = measureMotion(run, LIMBS, lag);
+  const betterReading = findBetterReading(input, getCorrelation(motion));
+  if (betterReading) return betterReading;
+
+  const arms = measureMotion(run, ARMS, lag);
+  const legs = measureMotion(run, LEGS, lag);
+  if (isResting(arms) && !isIgnoringGuide(legs)) return 'armsResting';
+  if (isResting(legs) && !isIgnoringGuide(arms)) return 'legsResting';
+  if (isIgnoringGuide(motion) || isResting(arms) || isResting(legs)) return 'otherDance';
+  return isMarking(motion) ? 'marking' : null;
+}
+
+function findBetterReading(input: MismatchInput, correlation: number): Mismatch | null {
+  const { run, allowedLags, framesPerBeat } = input;
+  const otherSideRun = mapGuide(run, mirrorSkeleton);
+  const offsets = listIntegers(1, framesPerBeat);
+  const laterLags = offsets.map((offset) => Math.max(...allowedLags) + offset);
+  const earlierLags = offsets.map((offset) => Math.min(...allowedLags) - offset);
+  const readings = [
+    { mismatch: 'otherSide', ...findBestLag(otherSideRun, allowedLags) },
+    { mismatch: 'behindBeat', ...findBestLag(run, laterLags) },
+    { mismatch: 'aheadOfBeat', ...findBestLag(run, earlierLags) },
+  ] as const;
+  const best = findMaxBy(readings, (reading) => reading.correlation);
+  const threshold = Math.max(correlation, MIN_FOLLOWING_CORRELATION) + CLEAR_CORRELATION_GAIN;
+  return best.correlation >= threshold ? best.mismatch : null;
+}
+
+function isIgnoringGuide(motion: LimbMotion): boolean {
+  return motion.guideVariance > RESTING_VARIANCE && getCorrelation(motion) < MIN_FOLLOWING_CORRELATION;
+}
+
+function isNearlyStill(motion: LimbMotion, maxRatio: number): boolean {
+  return motion.learnerVariance < RESTING_VARIANCE || getMovementRatio(motion) < maxRatio;
+}
+
+/** Still limbs are a fault only where the guide's are clearly somewhere else. */
+function isResting(motion: LimbMotion): boolean {
+  return (
+    isNearlyStill(motion, MAX_RESTING_RATIO) &&
+    motion.covariance <= MIN_DANCING_SLOPE * motion.guideVariance &&
+    motion.squaredError > (2 * MATCH_TOLERANCE) ** 2
+  );
+}
+
+function isMarking(motion: LimbMotion): boolean {
+  const maxRatio = Math.min(1 / MAX_SIZE_RATIO, MARKING_RATIO_PER_CORRELATION * getCorrelation(motion));
+  return motion.guideVariance > RESTING_VARIANCE && getMovementRatio(motion) < maxRatio;
+}
