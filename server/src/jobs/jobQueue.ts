@@ -3,8 +3,16 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import { DATABASE_TIMEOUTS } from '../config/database';
 import { EXPIRED_ROWS_QUEUE } from './deleteExpiredRows';
+import { ACKNOWLEDGEMENT_QUEUE } from './retryAcknowledgements';
+import { REVOCATION_QUEUE } from './revokeRefreshTokens';
+import { STUDIO_QUEUES } from './studio/queues';
 
-const QUEUES: PgBoss.Queue[] = [EXPIRED_ROWS_QUEUE];
+const QUEUES: PgBoss.Queue[] = [
+  ACKNOWLEDGEMENT_QUEUE,
+  REVOCATION_QUEUE,
+  EXPIRED_ROWS_QUEUE,
+  ...STUDIO_QUEUES,
+];
 
 /** Starts pg-boss and creates every queue that does not exist yet. */
 export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<PgBoss> {
