@@ -1,21 +1,16 @@
-import { addMonths } from 'date-fns/addMonths';
-import { Subscription } from '@glowstep/server/models/Subscription';
+import type { ServerContext } from '@glowstep/server/context';
 import { User } from '@glowstep/server/models/User';
+import { subscribeLocally } from '../stores/localStore';
 import { TEST_LOGINS } from '../testLogins';
 import { seedHistory } from './seedHistory';
 
-async function seedSubscriber(email: string): Promise<void> {
+async function seedSubscriber(context: ServerContext, email: string): Promise<void> {
   const [user, isNew] = await User.findCreateFind({
     where: { email },
     defaults: { email, displayName: 'Sam', favouriteStyles: ['kpop', 'hiphop'], weightKg: 70 },
   });
   if (!isNew) return;
-  await Subscription.create({
-    userId: user.id,
-    productId: 'monthly',
-    expiresAt: addMonths(new Date(), 1),
-    willRenew: true,
-  });
+  await subscribeLocally(context, user.id);
   await seedHistory(user);
 }
 
@@ -33,7 +28,7 @@ async function seedEditor(email: string): Promise<void> {
 }
 
 /** The new learner needs no row: her first sign-in creates the account. */
-export async function seedAccounts(): Promise<void> {
-  await seedSubscriber(TEST_LOGINS.subscriber.email);
+export async function seedAccounts(context: ServerContext): Promise<void> {
+  await seedSubscriber(context, TEST_LOGINS.subscriber.email);
   await seedEditor(TEST_LOGINS.editor.email);
 }

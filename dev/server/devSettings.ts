@@ -24,6 +24,8 @@ export function createDevSettings(
       codeSendsPerClient: RELAXED_RATE_LIMIT,
       codeGuessesPerEmail: RELAXED_RATE_LIMIT,
       codeGuessesPerClient: RELAXED_RATE_LIMIT,
+      platformSignInsPerClient: RELAXED_RATE_LIMIT,
+      purchaseClaimsPerUser: RELAXED_RATE_LIMIT,
     },
   };
 }

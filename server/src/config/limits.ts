@@ -11,6 +11,9 @@ export const DEFAULT_LIMITS = {
   codeSendsPerClient: { maxCount: 30, windowSec: HOUR_SEC },
   codeGuessesPerEmail: { maxCount: 10, windowSec: HOUR_SEC },
   codeGuessesPerClient: { maxCount: 60, windowSec: HOUR_SEC },
+  platformSignInsPerClient: { maxCount: 60, windowSec: HOUR_SEC },
+  purchaseClaimsPerUser: { maxCount: 120, windowSec: 10 * MINUTE_SEC },
+  storeTimeoutMs: 6000,
   mediaUrlLifetimeSec: HOUR_SEC,
 };
 

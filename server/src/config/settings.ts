@@ -2,6 +2,7 @@ import path from 'node:path';
 import { number, object, string } from 'yup';
 import { readEnvironment } from './environment';
 import { DEFAULT_LIMITS, type Limits } from './limits';
+import { getConfiguredServiceFields, readServiceSettings, type ServiceSettings } from './serviceSettings';
 
 /** What every process needs: the API, the workers and the commands. */
 export interface StorageSettings {
@@ -14,7 +15,7 @@ export interface ServerSettings extends StorageSettings {
   port: number;
   /** The origin at which users reach the server. */
   publicUrl: string;
-  /** Keys media signatures and the hashes of sign-in codes. */
+  /** Keys media signatures, the hashes of sign-in codes and the encryption of providers' tokens. */
   secret: string;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
@@ -24,6 +25,13 @@ export interface ServerSettings extends StorageSettings {
 export interface SmtpSettings {
   url: string;
   from: string;
+}
+
+interface ProductionSettings {
+  server: ServerSettings;
+  smtp: SmtpSettings;
+  services: ServiceSettings;
+  webDirectory: string;
 }
 
 const storageSchema = object({
@@ -54,17 +62,21 @@ const serverSchema = storageSchema.shape({
       excludeEmptyString: true,
     }),
   MAIL_FROM: string().required(),
+  WEB_DIRECTORY: string().default(path.join(import.meta.dirname, '../../../client/dist')),
 });
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return readEnvironment(storageSchema.pick(['DATABASE_URL']), environment).DATABASE_URL;
+}
 
 export function readStorageSettings(environment: NodeJS.ProcessEnv): StorageSettings {
   const values = readEnvironment(storageSchema, environment);
   return { databaseUrl: values.DATABASE_URL, mediaDirectory: path.resolve(values.MEDIA_DIRECTORY) };
 }
 
-export function readProductionSettings(environment: NodeJS.ProcessEnv): {
-  server: ServerSettings;
-  smtp: SmtpSettings;
-} {
+export function readProductionSettings(environment: NodeJS.ProcessEnv): ProductionSettings {
+  // Checked together first, so that one error names every invalid variable.
+  readEnvironment(serverSchema.shape(getConfiguredServiceFields(environment)), environment);
   const values = readEnvironment(serverSchema, environment);
   return {
     server: {
@@ -77,5 +89,7 @@ export function readProductionSettings(environment: NodeJS.ProcessEnv): {
       limits: DEFAULT_LIMITS,
     },
     smtp: { url: values.SMTP_URL, from: values.MAIL_FROM },
+    services: readServiceSettings(environment),
+    webDirectory: path.resolve(values.WEB_DIRECTORY),
   };
 }

@@ -1,4 +1,6 @@
 import type { ProfileUpdate, User as UserResponse } from '@glowstep/core/contract/profile';
+import type { ServerContext } from '../context';
+import { enqueueRevocations } from '../jobs/revokeRefreshTokens';
 import { User, type UserRecord } from '../models/User';
 
 export function serializeUser(user: UserRecord): UserResponse {
@@ -13,10 +15,10 @@ function deriveDisplayName(email: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-export async function findOrCreateUser(email: string): Promise<User> {
+export async function findOrCreateUser(email: string, displayName?: string | null): Promise<User> {
   const [user] = await User.findCreateFind({
     where: { email },
-    defaults: { email, displayName: deriveDisplayName(email) },
+    defaults: { email, displayName: displayName ?? deriveDisplayName(email) },
   });
   return user;
 }
@@ -26,7 +28,8 @@ export async function updateProfile(user: UserRecord, update: ProfileUpdate): Pr
   return serializeUser({ ...user, ...update });
 }
 
-/** Foreign keys cascade to the user's tokens, sessions, progress and subscription records. */
-export async function deleteAccount(user: UserRecord): Promise<void> {
+/** Foreign keys cascade to the user's tokens, identities, sessions, progress and subscription records. */
+export async function deleteAccount(context: ServerContext, user: UserRecord): Promise<void> {
+  await enqueueRevocations(context, user.id);
   await User.destroy({ where: { id: user.id } });
 }

@@ -1,10 +1,11 @@
 import { Router } from 'express';
 import { profileUpdateSchema } from '@glowstep/core/contract/profile';
+import type { ServerContext } from '../../context';
 import { deleteAccount, serializeUser, updateProfile } from '../../controllers/profile';
 import { getCurrentUser } from '../../middleware/authenticate';
 import { parseInput } from '../../middleware/parseInput';
 
-export function createProfileRouter(): Router {
+export function createProfileRouter(context: ServerContext): Router {
   const router = Router();
 
   router.get('/profile', (_request, response) => {
@@ -18,7 +19,7 @@ export function createProfileRouter(): Router {
   });
 
   router.delete('/profile', async (_request, response) => {
-    await deleteAccount(getCurrentUser(response));
+    await deleteAccount(context, getCurrentUser(response));
     response.status(204).end();
   });
 
