@@ -11,7 +11,8 @@ export function createRoutinesRouter(context: ServerContext): Router {
 
   router.get('/routines', async (request, response) => {
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    response.json(await listRoutines(context, cursor));
+    // The catalogue holds nothing personal, so a client may keep a page and revalidate it.
+    response.set('Cache-Control', 'private, no-cache').json(await listRoutines(context, cursor));
   });
 
   router.get('/routines/:routineId', async (request, response) => {
