@@ -9,6 +9,8 @@ import type { ServerSettings } from './config/settings';
 import type { ServerAdapters, ServerContext } from './context';
 import { scheduleExpiredRowDeletion } from './jobs/deleteExpiredRows';
 import { startJobQueue } from './jobs/jobQueue';
+import { scheduleAcknowledgementRetries } from './jobs/retryAcknowledgements';
+import { startRevocationWorker } from './jobs/revokeRefreshTokens';
 import { startHttpServer } from './startHttpServer';
 
 export interface RunningServer {
@@ -37,6 +39,8 @@ export async function startServer(
   const jobQueue = await startJobQueue(settings.databaseUrl, adapters.logger);
   const context: ServerContext = { ...adapters, settings, sequelize, jobQueue };
   await scheduleExpiredRowDeletion(context);
+  await scheduleAcknowledgementRetries(context);
+  await startRevocationWorker(context);
 
   const listener = await startHttpServer(createApp(context, webHandler), settings.host, settings.port);
   const { port } = listener.httpServer.address() as AddressInfo;

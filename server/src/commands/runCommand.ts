@@ -27,6 +27,8 @@ export async function runCommand(main: () => Promise<void>): Promise<void> {
 export async function waitForShutdownSignal(): Promise<void> {
   await new Promise((resolve) => {
     for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, resolve);
+    // The parent may have exited while this process was loading its modules.
+    if (process.connected === false) resolve(undefined);
     process.channel?.unref();
   });
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();

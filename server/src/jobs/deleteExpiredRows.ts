@@ -2,13 +2,15 @@ import type PgBoss from 'pg-boss';
 import { TOKEN_IDLE_LIFETIME_DAYS } from '../config/limits';
 import type { ServerContext } from '../context';
 
-export const EXPIRED_ROWS_QUEUE: PgBoss.Queue = { name: 'delete-expired-rows', policy: 'short' };
+export const EXPIRED_ROWS_QUEUE: PgBoss.Queue = { name: 'delete-expired-rows' };
 
 const HOURLY_CRON = '17 * * * *';
 
 /** Every read checks expiry itself, so these rows are already unusable. */
 const EXPIRY_CONDITION_BY_TABLE = {
   sign_in_codes: 'expires_at < now()',
+  authorization_attempts: 'expires_at < now()',
+  authorization_grants: 'expires_at < now()',
   auth_tokens: `last_used_at < now() - interval '${TOKEN_IDLE_LIFETIME_DAYS} days'`,
   rate_limits: 'expire < extract(epoch FROM now()) * 1000',
 };
