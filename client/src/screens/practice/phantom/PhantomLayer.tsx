@@ -1,0 +1,44 @@
+import { useEffect, type ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import type { Size } from '@glowstep/core/pose/types';
+import { getCoverRect } from '@glowstep/core/practice/viewGeometry';
+import { useAppSelector } from '../../../store/hooks';
+import { GuideFade } from '../GuideFade';
+import { useEngine } from '../PracticeContext';
+import { createFigure, type Figure } from './figure';
+import type { PhantomProps } from './Phantom';
+
+interface PhantomLayerProps extends Size {
+  Phantom: ComponentType<PhantomProps>;
+}
+
+/** Moves the phantom with the video's clock, over a camera view of the given size. */
+export function PhantomLayer({ Phantom, width, height }: PhantomLayerProps) {
+  const { coach } = useEngine();
+  const figure = useSharedValue<Figure | null>(null);
+  const isDrawn = useAppSelector(
+    ({ practice }) => !practice.isProView && practice.phase !== 'framing' && practice.phase !== 'results',
+  );
+
+  useEffect(() => {
+    if (!isDrawn) return;
+    let frameRequest = requestAnimationFrame(function updateFigure() {
+      frameRequest = requestAnimationFrame(updateFigure);
+      const frame = coach.getPhantomFrame(Date.now());
+      figure.set(
+        frame && createFigure(frame.points, frame.matches, getCoverRect(frame.frameSize, { width, height })),
+      );
+    });
+    return () => {
+      cancelAnimationFrame(frameRequest);
+      figure.set(null);
+    };
+  }, [isDrawn, coach, figure, width, height]);
+
+  return (
+    <GuideFade testID="phantom" style={StyleSheet.absoluteFill}>
+      <Phantom figure={figure} />
+    </GuideFade>
+  );
+}

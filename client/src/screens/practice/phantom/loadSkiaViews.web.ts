@@ -1,0 +1,13 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+
+const CANVASKIT_URL = '/runtime/canvaskit.wasm';
+
+export async function loadSkiaViews() {
+  // `LoadSkiaWeb` keeps a failed download for good, so it is given the file only once that has arrived.
+  const response = await fetch(CANVASKIT_URL);
+  if (!response.ok) throw new Error(`${CANVASKIT_URL} responded with status ${response.status}.`);
+  const objectUrl = URL.createObjectURL(await response.blob());
+  await LoadSkiaWeb({ locateFile: () => objectUrl });
+  URL.revokeObjectURL(objectUrl);
+  return import('./skiaViews');
+}

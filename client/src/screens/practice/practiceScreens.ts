@@ -1,0 +1,3 @@
+// The navigator imports this module lazily, so that browsers load both screens as one chunk.
+export { PracticeScreen } from './PracticeScreen';
+export { WholeRoutineScreen } from './WholeRoutineScreen';
