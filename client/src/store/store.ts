@@ -8,3 +8,13 @@ export function createAppStore() {
 
 export type AppStore = ReturnType<typeof createAppStore>;
 export type RootState = ReturnType<AppStore['getState']>;
+
+/** Calls `listener` when the sync queue changes, and not for the far more frequent practice actions. */
+export function subscribeToSyncQueue(store: AppStore, listener: () => void): () => void {
+  let previousQueue = store.getState().syncQueue;
+  return store.subscribe(() => {
+    if (store.getState().syncQueue === previousQueue) return;
+    previousQueue = store.getState().syncQueue;
+    listener();
+  });
+}

@@ -2,8 +2,9 @@ import { array, lazy, number, object, string, type ObjectSchema } from 'yup';
 import { PRACTICE_MODES, STAGES } from '@glowstep/core/contract/enums';
 import { createEnumField } from '@glowstep/core/contract/fields';
 import type { ScopedStorage } from '../storage/scopedStorage';
+import { createSerialRunner } from '../storage/serialRunner';
 import { createStoredFormat } from '../storage/storedFormat';
-import type { AppStore } from '../store/store';
+import { subscribeToSyncQueue, type AppStore } from '../store/store';
 import { entriesRestored } from '../store/syncQueueSlice';
 import type { Change } from './changes';
 
@@ -65,8 +66,7 @@ export function persistQueue(
 ): PersistedQueue {
   const seenIds = new Set<string>();
   const storedIds = new Set<string>();
-  let observedEntries = store.getState().syncQueue;
-  let lastWrite = Promise.resolve();
+  const runInOrder = createSerialRunner();
 
   // After a failure `storedIds` is unchanged, so the next write includes this one's entries.
   async function writeDifference(): Promise<void> {
@@ -83,11 +83,7 @@ export function persistQueue(
     for (const id of removedIds) storedIds.delete(id);
   }
 
-  store.subscribe(() => {
-    if (store.getState().syncQueue === observedEntries) return;
-    observedEntries = store.getState().syncQueue;
-    lastWrite = lastWrite.then(writeDifference).catch(onWriteError);
-  });
+  subscribeToSyncQueue(store, () => void runInOrder(writeDifference).catch(onWriteError));
 
   return {
     async restore() {

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
-import type { AppStore } from '../store/store';
+import { createSerialRunner } from '../storage/serialRunner';
+import { subscribeToSyncQueue, type AppStore } from '../store/store';
 import { entryAccepted, entryRefused, type QueueEntry } from '../store/syncQueueSlice';
 import type { Change } from './changes';
 import { sendChange } from './sendChange';
@@ -25,7 +26,7 @@ export function createQueueSender(
   onAccepted: (change: Change) => Promise<void>,
 ): QueueSender {
   const deferredIds = new Set<string>();
-  let lastAttempt = Promise.resolve();
+  const runInOrder = createSerialRunner();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
   let isStopped = false;
@@ -66,20 +67,14 @@ export function createQueueSender(
   }
 
   function flush(): Promise<void> {
-    lastAttempt = lastAttempt.then(() => {
+    return runInOrder(() => {
       cancelRetry();
       deferredIds.clear();
       return sendEntries();
     });
-    return lastAttempt;
   }
 
-  let observedEntries = store.getState().syncQueue;
-  const unsubscribe = store.subscribe(() => {
-    if (store.getState().syncQueue === observedEntries) return;
-    observedEntries = store.getState().syncQueue;
-    lastAttempt = lastAttempt.then(sendEntries);
-  });
+  const unsubscribe = subscribeToSyncQueue(store, () => void runInOrder(sendEntries));
 
   return {
     flush,

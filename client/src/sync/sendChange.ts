@@ -26,7 +26,7 @@ function createRequest(change: Change): AxiosRequestConfig {
 
 export async function sendChange(api: AxiosInstance, change: Change): Promise<SendOutcome> {
   try {
-    // A captive portal answers 200 to anything, so only the API's own 204 is an acknowledgement.
+    // Any other success, such as that of a redirect's target, is no acknowledgement.
     await api.request({ ...createRequest(change), validateStatus: (status) => status === 204 });
     return 'accepted';
   } catch (error) {
