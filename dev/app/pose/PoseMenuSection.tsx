@@ -4,7 +4,7 @@ import { RowGroup } from '../../../client/src/components/rows/RowGroup';
 import { SwitchRow } from '../../../client/src/components/rows/SwitchRow';
 import { AppText } from '../../../client/src/components/text/AppText';
 import { useDevSetting } from '../devSetting';
-import type { ReplayBehavior } from './replayBehavior';
+import { DEFAULT_BEHAVIOR, type ReplayBehavior } from './replayBehavior';
 import { isReplayEnabledSetting, replayBehaviorSetting, updateReplayBehavior } from './replaySettings';
 
 type Control = {
@@ -33,7 +33,12 @@ const CONTROLS: Control[] = [
   {
     title: 'During a run',
     field: 'duringRuns',
-    options: { Dances: 'dance', 'Swaps sides': 'otherSide', 'Stands still': 'stand' },
+    options: {
+      Dances: 'dance',
+      'Left arm low': 'lowLeftArm',
+      'Swaps sides': 'otherSide',
+      'Stands still': 'stand',
+    },
   },
   {
     title: 'Between runs',
@@ -48,7 +53,7 @@ const CONTROLS: Control[] = [
 ];
 
 function ControlRow({ control: { title, field, options } }: { control: Control }) {
-  const behavior = useDevSetting(replayBehaviorSetting);
+  const behavior = { ...DEFAULT_BEHAVIOR, ...useDevSetting(replayBehaviorSetting) };
   return (
     <View className="gap-2 py-3">
       <AppText variant="label">{title}</AppText>

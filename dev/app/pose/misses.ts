@@ -1,36 +1,32 @@
-import { JOINT } from '@glowstep/core/pose/joints';
-import type { PoseTrack } from '@glowstep/core/pose/types';
-import { createRunScorer } from '@glowstep/core/scoring/runScorer';
+import { JOINT, JOINT_COUNT } from '@glowstep/core/pose/joints';
+import { MATCH_TOLERANCE } from '@glowstep/core/scoring/matchScore';
 import type { Skeleton } from '@glowstep/core/scoring/skeleton';
-import { copyGuide, type Dance } from './copyGuide';
-import { placeSkeleton } from './placeSkeleton';
 
-/** A joint's displacement in torso lengths, far enough that timing noise never turns it into a match. */
+/** A joint's displacement in torso lengths, further than the scorer forgives. */
 interface Miss {
   jointIndex: number;
   x: number;
   y: number;
 }
 
+/** In the order in which they are added as the score falls. The scorer fits left and right together. */
 export const LIMB_MISSES: Miss[] = [
-  { jointIndex: JOINT.leftWrist, x: 0, y: 0.8 },
-  { jointIndex: JOINT.leftElbow, x: 0, y: 0.5 },
-  { jointIndex: JOINT.rightAnkle, x: -0.8, y: 0 },
-  { jointIndex: JOINT.rightKnee, x: -0.5, y: 0 },
-  { jointIndex: JOINT.rightWrist, x: 0, y: 0.8 },
-  { jointIndex: JOINT.rightElbow, x: 0, y: 0.5 },
+  { jointIndex: JOINT.leftWrist, x: 0, y: 0.9 },
+  { jointIndex: JOINT.rightWrist, x: 0, y: 0.9 },
+  { jointIndex: JOINT.leftElbow, x: 0, y: 0.6 },
+  { jointIndex: JOINT.rightElbow, x: 0, y: 0.6 },
   { jointIndex: JOINT.leftAnkle, x: 0.8, y: 0 },
-  { jointIndex: JOINT.leftKnee, x: 0.5, y: 0 },
+  { jointIndex: JOINT.rightAnkle, x: -0.8, y: 0 },
+  { jointIndex: JOINT.leftKnee, x: 0.6, y: 0 },
+  { jointIndex: JOINT.rightKnee, x: -0.6, y: 0 },
 ];
-const FACE_MISSES = [JOINT.leftEar, JOINT.leftEye, JOINT.rightEye, JOINT.nose].map((jointIndex) => ({
-  jointIndex,
-  x: 0.4,
-  y: 0,
-}));
-const WHOLE_RUN_MISSES = [...LIMB_MISSES, ...FACE_MISSES];
-/** An ear affects nothing but the score, so missing with it for part of the run sets the score finely. */
-const PARTIAL_MISS = { jointIndex: JOINT.rightEar, x: 0.4, y: 0 };
-const BISECTION_STEP_COUNT = 9;
+export const LEFT_ARM_MISSES: Miss[] = [
+  { jointIndex: JOINT.leftWrist, x: 0, y: 0.6 },
+  { jointIndex: JOINT.leftElbow, x: 0, y: 0.35 },
+];
+const HEAD_JOINTS = [JOINT.nose, JOINT.leftEye, JOINT.rightEye, JOINT.leftEar, JOINT.rightEar];
+/** Twice the tolerance, so that smoothing does not move the time at which the head starts to match. */
+const HEAD_MISS_DISTANCE = 2 * MATCH_TOLERANCE;
 
 export function applyMisses(skeleton: Skeleton, misses: Miss[]): Skeleton {
   return skeleton.map((joint, index) => {
@@ -39,37 +35,17 @@ export function applyMisses(skeleton: Skeleton, misses: Miss[]): Skeleton {
   });
 }
 
-/** `missCount` is the mean number of joints that miss, and need not be whole. */
-function addMisses(dance: Dance, missCount: number, track: PoseTrack): Dance {
-  const wholeRunMisses = WHOLE_RUN_MISSES.slice(0, Math.floor(missCount));
-  const partialMissEndMs = (missCount % 1) * track.frames[track.frames.length - 1].tMs;
-  return (tMs) =>
-    applyMisses(dance(tMs), tMs < partialMissEndMs ? [...wholeRunMisses, PARTIAL_MISS] : wholeRunMisses);
-}
-
-function scoreDance(dance: Dance, guide: PoseTrack, isMirrored: boolean): number {
-  const frameSize = { width: 1, height: 1 };
-  const scorer = createRunScorer({ guide, tempo: 1, isMirrored, beatGrid: { beatMs: 500, firstCountMs: 0 } });
-  for (const { tMs } of guide.frames)
-    scorer.addPose(tMs, placeSkeleton(dance(tMs), 'inFrame', frameSize), frameSize);
-  return scorer.finish().score ?? 0;
-}
-
-/** A copy of the guide to which the app's own scorer gives `score`. */
-export function createDanceWithScore(score: number, track: PoseTrack, isMirrored: boolean): Dance {
-  const exactDance = copyGuide(track, isMirrored);
-  if (score === 100) return exactDance;
-
-  function findMaxMissCount(minScore: number): number {
-    let [low, high] = [0, WHOLE_RUN_MISSES.length + 1];
-    for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
-      const middle = (low + high) / 2;
-      if (scoreDance(addMisses(exactDance, middle, track), track, isMirrored) >= minScore) low = middle;
-      else high = middle;
-    }
-    return (low + high) / 2;
-  }
-
-  // The middle of the interval that rounds to `score` leaves the most room for timing noise.
-  return addMisses(exactDance, (findMaxMissCount(score) + findMaxMissCount(score + 1)) / 2, track);
+/**
+ * The misses at `runFraction` (0–1) of a run that averages `score`. Pairs of limb joints miss throughout,
+ * and the head makes up the remainder by missing for the first part of the run.
+ */
+export function getMissesForScore(score: number, runFraction: number): Miss[] {
+  const meanMissCount = (1 - score / 100) * JOINT_COUNT;
+  const limbMisses = LIMB_MISSES.slice(0, 2 * Math.floor(meanMissCount / 2));
+  const headFraction = (meanMissCount - limbMisses.length) / HEAD_JOINTS.length;
+  if (runFraction >= headFraction) return limbMisses;
+  // It circles once around its place, because the scorer partly forgives a constant offset.
+  const angle = (2 * Math.PI * runFraction) / headFraction;
+  const offset = { x: HEAD_MISS_DISTANCE * Math.cos(angle), y: HEAD_MISS_DISTANCE * Math.sin(angle) };
+  return [...limbMisses, ...HEAD_JOINTS.map((jointIndex) => ({ jointIndex, ...offset }))];
 }

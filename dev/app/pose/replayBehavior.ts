@@ -8,13 +8,13 @@ export type Stance = 'stand' | 'oneHand' | 'bothHands';
 
 /** What the replayed learner does. */
 export interface ReplayBehavior {
-  /** The score of a whole run, from 30 to 100. She loses points with her left arm first, then her right leg. */
+  /** The score of a whole run, from 30 to 100. She loses points with her arms first. */
   score: number;
   /** A passage, in video time, in which her arms and legs all miss. */
   poorRange: TimeRange | null;
   placement: Placement;
   /** `otherSide` dances with left and right exchanged. */
-  duringRuns: 'dance' | 'otherSide' | Stance;
+  duringRuns: 'dance' | 'lowLeftArm' | 'otherSide' | Stance;
   /** Between runs, a raised hand is lowered and raised in turn, so that it counts as a gesture each time. */
   betweenRuns: 'finalPose' | Stance;
   /** The source delivers no samples at all. */

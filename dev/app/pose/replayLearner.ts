@@ -1,42 +1,45 @@
 import type { PoseTrack } from '@glowstep/core/pose/types';
 import { mirrorSkeleton, type Skeleton } from '@glowstep/core/scoring/skeleton';
 import type { GuidePlayback } from '../../../client/src/interfaces/PoseSource';
-import type { Dance } from './copyGuide';
-import { applyMisses, createDanceWithScore, LIMB_MISSES } from './misses';
+import { copyGuide, type Dance } from './copyGuide';
+import { applyMisses, getMissesForScore, LEFT_ARM_MISSES, LIMB_MISSES } from './misses';
 import type { ReplayBehavior } from './replayBehavior';
 import { getStanceSkeleton } from './stances';
 
 /** Returns her skeleton, in torso lengths, at the real time `timeMs`. Call it in time order. */
-export type ReplayLearner = (behavior: ReplayBehavior, playback: GuidePlayback, timeMs: number) => Skeleton;
+type ReplayLearner = (behavior: ReplayBehavior, playback: GuidePlayback, timeMs: number) => Skeleton;
 
 const HANDS_DOWN_MS = 2000;
 const HANDS_UP_MS = 3000;
 
+function getRunSkeleton(
+  { duringRuns, poorRange, score }: ReplayBehavior,
+  { track, positionMs }: GuidePlayback,
+  dance: Dance,
+): Skeleton {
+  const skeleton = dance(positionMs);
+  if (duringRuns === 'otherSide') return mirrorSkeleton(skeleton);
+  if (duringRuns === 'lowLeftArm') return applyMisses(skeleton, LEFT_ARM_MISSES);
+  if (duringRuns !== 'dance') return getStanceSkeleton(duringRuns);
+  if (poorRange && positionMs >= poorRange.startMs && positionMs < poorRange.endMs) {
+    return applyMisses(skeleton, LIMB_MISSES);
+  }
+  const durationMs = (track.frames.length * 1000) / track.fps;
+  return applyMisses(skeleton, getMissesForScore(score, positionMs / durationMs));
+}
+
 export function createReplayLearner(): ReplayLearner {
-  let cached: { score: number; track: PoseTrack; isMirrored: boolean; dance: Dance } | null = null;
+  let cached: { track: PoseTrack; isMirrored: boolean; dance: Dance } | null = null;
   let gestureCycleStartMs: number | null = null;
 
-  function getDance({ score }: ReplayBehavior, { track, isMirrored }: GuidePlayback): Dance {
-    if (cached?.score !== score || cached.track !== track || cached.isMirrored !== isMirrored) {
-      cached = { score, track, isMirrored, dance: createDanceWithScore(score, track, isMirrored) };
+  function getDance({ track, isMirrored }: GuidePlayback): Dance {
+    if (cached?.track !== track || cached.isMirrored !== isMirrored) {
+      cached = { track, isMirrored, dance: copyGuide(track, isMirrored) };
     }
     return cached.dance;
   }
 
-  function getRunSkeleton(
-    { duringRuns, poorRange }: ReplayBehavior,
-    dance: Dance,
-    positionMs: number,
-  ): Skeleton {
-    if (duringRuns === 'otherSide') return mirrorSkeleton(dance(positionMs));
-    if (duringRuns !== 'dance') return getStanceSkeleton(duringRuns);
-    const isInPoorRange = poorRange && positionMs >= poorRange.startMs && positionMs < poorRange.endMs;
-    return applyMisses(dance(positionMs), isInPoorRange ? LIMB_MISSES : []);
-  }
-
   return (behavior, playback, timeMs) => {
-    // Fitting a dance to a score takes a moment, so it is done before the run that needs it.
-    const dance = getDance(behavior, playback);
     const { betweenRuns } = behavior;
     if (!playback.isRunActive && (betweenRuns === 'oneHand' || betweenRuns === 'bothHands')) {
       gestureCycleStartMs ??= timeMs;
@@ -45,7 +48,7 @@ export function createReplayLearner(): ReplayLearner {
     }
 
     gestureCycleStartMs = null;
-    if (playback.isRunActive) return getRunSkeleton(behavior, dance, playback.positionMs);
-    return betweenRuns === 'finalPose' ? dance(Infinity) : getStanceSkeleton('stand');
+    if (playback.isRunActive) return getRunSkeleton(behavior, playback, getDance(playback));
+    return betweenRuns === 'finalPose' ? getDance(playback)(Infinity) : getStanceSkeleton('stand');
   };
 }

@@ -1,8 +1,9 @@
 import { createDevSetting } from '../devSetting';
-import { DEFAULT_BEHAVIOR, type ReplayBehavior } from './replayBehavior';
+import type { ReplayBehavior } from './replayBehavior';
 
 export const isReplayEnabledSetting = createDevSetting('isReplayEnabled', false);
-export const replayBehaviorSetting = createDevSetting('replayBehavior', DEFAULT_BEHAVIOR);
+/** The fields that differ from `DEFAULT_BEHAVIOR`. */
+export const replayBehaviorSetting = createDevSetting<Partial<ReplayBehavior>>('replayBehavior', {});
 
 export function updateReplayBehavior(changes: Partial<ReplayBehavior>): void {
   replayBehaviorSetting.set({ ...replayBehaviorSetting.get(), ...changes });

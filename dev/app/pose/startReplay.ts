@@ -1,6 +1,7 @@
 import type { Size } from '@glowstep/core/pose/types';
 import type { PoseCameraProps } from '../../../client/src/interfaces/PoseSource';
 import { placeSkeleton } from './placeSkeleton';
+import { DEFAULT_BEHAVIOR } from './replayBehavior';
 import { createReplayLearner } from './replayLearner';
 import { replayBehaviorSetting } from './replaySettings';
 
@@ -18,7 +19,7 @@ export function startReplay(
   let previous: { timeMs: number; positionMs: number } | null = null;
 
   const timer = setInterval(() => {
-    const behavior = replayBehaviorSetting.get();
+    const behavior = { ...DEFAULT_BEHAVIOR, ...replayBehaviorSetting.get() };
     const playback = getPlayback();
     const current = { timeMs: Date.now(), positionMs: playback.positionMs };
     const elapsedMs = current.timeMs - (previous ?? current).timeMs;
