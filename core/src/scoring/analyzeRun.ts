@@ -1,5 +1,5 @@
 import type { BeatGrid, TimeRange } from '../timing/types';
-import { listAllowedLags } from './alignment';
+import { getPairingConfidence, listAllowedLags, listDriftLags } from './alignment';
 import { createBuildFit } from './buildFit';
 import { compareRun } from './compareRun';
 import { findFaults } from './faults';
@@ -33,15 +33,19 @@ export function analyzeRun(
   const allowedLags = listAllowedLags(tempo);
   const { lag } = findBestLag(recordedRun, allowedLags);
   const run = fitGuide(recordedRun, createBuildFit(), lag);
-  const frames = compareRun(fitGuide(run, createStyleFit(), lag), allowedLags);
+  const motion = measureMotion(run, LIMBS, lag);
+  const confidence = getPairingConfidence(motion);
+  const styledRun = fitGuide(run, createStyleFit(), lag, confidence);
+  const frames = compareRun(styledRun, listDriftLags(allowedLags, lag, confidence));
   const score = scorePassage({ range, frames });
   if (score === null) return 'stepBack';
-  if (isStandingStill(measureMotion(run, LIMBS, lag))) return 'standingStill';
+  if (isStandingStill(motion)) return 'standingStill';
 
   const beats = splitIntoBeats({ range, frames }, beatGrid);
   const passages = listPassages(beats, beatGrid);
   const weakestPassage = findWeakestPassage(passages);
-  const mismatch = findMismatch({ run, lag, allowedLags, framesPerBeat: getFrameIndex(beatGrid.beatMs) });
+  const framesPerBeat = getFrameIndex(beatGrid.beatMs);
+  const mismatch = findMismatch({ run, recordedRun, lag, allowedLags, framesPerBeat });
   // Details of a run that is not this dance would be chance.
   const faults = mismatch ? [] : findFaults({ run, frames, passages, allowedLags, tempo });
   return {

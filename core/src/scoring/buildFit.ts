@@ -24,11 +24,11 @@ const BONE_GROUPS: { isSpan: boolean; bones: Bone[] }[] = [
 ];
 
 /** Gives the guide the learner's limb lengths and shoulder and hip widths, keeping every bone's direction. */
-export function createBuildFit(maxPairCount?: number): GuideFit {
+export function createBuildFit(): GuideFit {
   const groups = BONE_GROUPS.map((group) => ({ ...group, lengths: createMoments() }));
 
   return {
-    addPair(learner, guide) {
+    addPair(learner, guide, maxPairCount) {
       for (const { bones, lengths } of groups) {
         for (const bone of bones) {
           const learnerLength = measureBone(learner, bone);
@@ -37,10 +37,10 @@ export function createBuildFit(maxPairCount?: number): GuideFit {
         }
       }
     },
-    createTransform() {
+    createTransform(strength = 1) {
       const scaledBones = groups.flatMap(({ isSpan, bones, lengths }) => {
         const measuredRatio = lengths.count > 0 ? lengths.learnerMean / lengths.guideMean : 1;
-        const ratio = clampValue(measuredRatio, 1 / MAX_LENGTH_RATIO, MAX_LENGTH_RATIO);
+        const ratio = clampValue(measuredRatio, 1 / MAX_LENGTH_RATIO, MAX_LENGTH_RATIO) ** strength;
         return bones.map(({ from, to }) => ({ from, to, isSpan, ratio }));
       });
       return (guide) => {

@@ -1,9 +1,7 @@
-import { findCheapestPath, measurePoseCost } from './alignment';
+import { BODY_REGIONS, findCheapestPath, joinRegions, measureMissCost } from './alignment';
 import { copyGaze } from './gaze';
 import { matchJoints, type JointMatches } from './matchScore';
 import { getTarget, type Run } from './run';
-import type { Skeleton } from './skeleton';
-import { restoreTorsoLength } from './smoothing';
 
 export interface ComparedFrame {
   /** Index in the learner's timeline. */
@@ -12,21 +10,20 @@ export interface ComparedFrame {
   matches: JointMatches | null;
 }
 
-/** Hands one prepared pair to the formula. */
-export function compareSkeletons(learner: Skeleton, fittedGuide: Skeleton): JointMatches | null {
-  const skeleton = restoreTorsoLength(learner);
-  return matchJoints(skeleton, copyGaze(skeleton, restoreTorsoLength(fittedGuide)));
-}
-
 /** Compares every frame, with the lag drifting within `lags`. Frames that the guide lacks are left out. */
 export function compareRun(run: Run, lags: number[]): ComparedFrame[] {
-  const path = findCheapestPath(
-    run.learner.map((skeleton, index) =>
-      lags.map((lag) => (skeleton ? measurePoseCost(skeleton, getTarget(run, index, lag)) : 0)),
-    ),
-  );
+  const regionLags = BODY_REGIONS.map((joints) => alignJoints(run, joints, lags));
   return run.learner.flatMap((skeleton, index) => {
-    const target = getTarget(run, index, skeleton ? lags[path[index]] : 0);
-    return target ? { index, matches: skeleton && compareSkeletons(skeleton, target) } : [];
+    if (!skeleton) return getTarget(run, index, 0) ? { index, matches: null } : [];
+    const target = joinRegions(regionLags.map((frameLags) => getTarget(run, index, frameLags[index])));
+    return target ? { index, matches: matchJoints(skeleton, copyGaze(skeleton, target)) } : [];
   });
+}
+
+/** The lag of `joints` in each frame. */
+function alignJoints(run: Run, joints: number[], lags: number[]): number[] {
+  const costs = run.learner.map((skeleton, index) =>
+    lags.map((lag) => (skeleton ? measureMissCost(skeleton, getTarget(run, index, lag), joints) : 0)),
+  );
+  return findCheapestPath(costs).map((lagIndex) => lags[lagIndex]);
 }

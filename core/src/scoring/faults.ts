@@ -11,7 +11,7 @@ import { FRAME_MS, getFrameIndex } from './timeline';
 import type { Fault, FaultKind } from './types';
 
 /** A wrist or ankle that missed less often than this is not worth a tip. */
-const MIN_MISS_RATE = 0.2;
+const MIN_MISS_RATE = 0.05;
 /** In real time: the range in which a limb is visibly out of time with the rest of her body. */
 const MIN_LIMB_DELAY_MS = 150;
 const MAX_LIMB_DELAY_MS = 400;

@@ -1,10 +1,11 @@
 import { LIMB_JOINTS, LIMBS, type Limb } from './limbs';
-import { addSample, createMoments, getSquaredError } from './moments';
-import { getTarget, type Run } from './run';
+import { addSample, createMoments, getSquaredError, type Moments } from './moments';
+import { forEachPair, type Run } from './run';
+import type { Skeleton } from './skeleton';
 import { findMaxBy, sumBy } from './statistics';
 
-/** Smoothing makes adjacent frames nearly equal, so statistics lose nothing by skipping some. */
-const FRAME_STRIDE = 3;
+/** Sway and pose-model jitter move a resting limb by up to 0.1 torso lengths. */
+export const RESTING_VARIANCE = 0.1 ** 2;
 
 /** How a wrist moved about its shoulder, or an ankle about its hip. Variances sum both axes. */
 export interface LimbMotion {
@@ -17,42 +18,49 @@ export interface LimbMotion {
   squaredError: number;
 }
 
-function measureLimb(run: Run, limb: Limb, lag: number): LimbMotion {
-  const { learner } = run;
-  const { root, end } = LIMB_JOINTS[limb];
-  const x = createMoments();
-  const y = createMoments();
-  for (let index = 0; index < learner.length; index += FRAME_STRIDE) {
-    const target = getTarget(run, index, lag);
-    const learnerRoot = learner[index]?.[root];
-    const learnerEnd = learner[index]?.[end];
-    const guideRoot = target?.[root];
-    const guideEnd = target?.[end];
-    if (!learnerRoot || !learnerEnd || !guideRoot || !guideEnd) continue;
-    addSample(x, learnerEnd.x - learnerRoot.x, guideEnd.x - guideRoot.x);
-    addSample(y, learnerEnd.y - learnerRoot.y, guideEnd.y - guideRoot.y);
-  }
+export interface MotionMeter {
+  /** Past `maxPairCount` pairs, older ones fade. */
+  addPair(learner: Skeleton, guide: Skeleton, maxPairCount?: number): void;
+  getMotion(): LimbMotion;
+}
+
+/** Measures the mean motion of `limbs`. */
+export function createMotionMeter(limbs: readonly Limb[]): MotionMeter {
+  const meters = limbs.map((limb) => ({ ...LIMB_JOINTS[limb], x: createMoments(), y: createMoments() }));
+  const averageAxes = (getValue: (moments: Moments) => number) =>
+    sumBy(meters, ({ x, y }) => getValue(x) + getValue(y)) / meters.length;
+
   return {
-    learnerVariance: x.learnerVariance + y.learnerVariance,
-    guideVariance: x.guideVariance + y.guideVariance,
-    covariance: x.covariance + y.covariance,
-    heightGap: y.guideMean - y.learnerMean,
-    squaredError: getSquaredError(x) + getSquaredError(y),
+    addPair(learner, guide, maxPairCount) {
+      meters.forEach(({ root, end, x, y }) => {
+        const learnerRoot = learner[root];
+        const learnerEnd = learner[end];
+        const guideRoot = guide[root];
+        const guideEnd = guide[end];
+        if (!learnerRoot || !learnerEnd || !guideRoot || !guideEnd) return;
+        addSample(x, learnerEnd.x - learnerRoot.x, guideEnd.x - guideRoot.x, maxPairCount);
+        addSample(y, learnerEnd.y - learnerRoot.y, guideEnd.y - guideRoot.y, maxPairCount);
+      });
+    },
+    getMotion: () => ({
+      learnerVariance: averageAxes((moments) => moments.learnerVariance),
+      guideVariance: averageAxes((moments) => moments.guideVariance),
+      covariance: averageAxes((moments) => moments.covariance),
+      heightGap: sumBy(meters, ({ y }) => y.guideMean - y.learnerMean) / meters.length,
+      squaredError: averageAxes(getSquaredError),
+    }),
   };
 }
 
-/** The mean motion of `limbs`, with the learner `lag` frames behind the guide. */
+/** The mean motion of `limbs` over a run, with the learner `lag` frames behind the guide. */
 export function measureMotion(run: Run, limbs: readonly Limb[], lag: number): LimbMotion {
-  const motions = limbs.map((limb) => measureLimb(run, limb, lag));
-  const averageField = (field: keyof LimbMotion) =>
-    sumBy(motions, (motion) => motion[field]) / motions.length;
-  return {
-    learnerVariance: averageField('learnerVariance'),
-    guideVariance: averageField('guideVariance'),
-    covariance: averageField('covariance'),
-    heightGap: averageField('heightGap'),
-    squaredError: averageField('squaredError'),
-  };
+  const meter = createMotionMeter(limbs);
+  forEachPair(run, lag, meter.addPair);
+  return meter.getMotion();
+}
+
+export function isGuideMoving(motion: LimbMotion): boolean {
+  return motion.guideVariance > RESTING_VARIANCE;
 }
 
 /** From -1 to 1: how much her moves have the guide's shape, whatever their size. 0 when either is still. */

@@ -1,4 +1,13 @@
-import { findBestLag, getCorrelation, getMovementRatio, measureMotion, type LimbMotion } from './limbMotion';
+import { MIN_FOLLOWING_CORRELATION } from './alignment';
+import {
+  findBestLag,
+  getCorrelation,
+  getMovementRatio,
+  isGuideMoving,
+  measureMotion,
+  RESTING_VARIANCE,
+  type LimbMotion,
+} from './limbMotion';
 import { ARMS, LEGS, LIMBS } from './limbs';
 import { MATCH_TOLERANCE } from './matchScore';
 import { mapGuide, type Run } from './run';
@@ -7,22 +16,22 @@ import { findMaxBy, listIntegers } from './statistics';
 import { MAX_SIZE_RATIO } from './styleFit';
 import type { Mismatch } from './types';
 
-/** Real attempts at a choreography correlate with it above this, and other dances below. */
-export const MIN_FOLLOWING_CORRELATION = 0.42;
 /** By this much another reading of the run must correlate better to be believed. */
 const CLEAR_CORRELATION_GAIN = 0.2;
-/** Sway and pose-model jitter move a resting limb by up to 0.1 torso lengths. */
-export const RESTING_VARIANCE = 0.1 ** 2;
 /** Beside a big dance, fidgeting also counts as rest: these are shares of the guide's movement. */
 const MAX_STANDING_RATIO = 0.3;
 const MAX_RESTING_RATIO = 0.65;
 /** A limb that reproduces less than this share of the guide's moves is not dancing them. */
 const MIN_DANCING_SLOPE = 0.24;
-/** Marking is the right shapes made small, so its size limit falls with the correlation. */
-const MARKING_RATIO_PER_CORRELATION = 0.78;
+/** A side of the body that moves more than this share of the guide's is not marking. */
+const MAX_MARKING_RATIO = 0.78;
+const SIDES = ARMS.map((arm, index) => [arm, LEGS[index]]);
 
 export interface MismatchInput {
+  /** With the guide in the learner's build. */
   run: Run;
+  /** With the guide in its own build: arms kept bent towards the camera would pass for short arms. */
+  recordedRun: Run;
   lag: number;
   allowedLags: number[];
   framesPerBeat: number;
@@ -48,7 +57,7 @@ export function findMismatch(input: MismatchInput): Mismatch | null {
   if (isResting(arms) && !isIgnoringGuide(legs)) return 'armsResting';
   if (isResting(legs) && !isIgnoringGuide(arms)) return 'legsResting';
   if (isIgnoringGuide(motion) || isResting(arms) || isResting(legs)) return 'otherDance';
-  return isMarking(motion) ? 'marking' : null;
+  return isMarking(input.recordedRun, lag) ? 'marking' : null;
 }
 
 function findBetterReading(input: MismatchInput, correlation: number): Mismatch | null {
@@ -68,7 +77,7 @@ function findBetterReading(input: MismatchInput, correlation: number): Mismatch 
 }
 
 function isIgnoringGuide(motion: LimbMotion): boolean {
-  return motion.guideVariance > RESTING_VARIANCE && getCorrelation(motion) < MIN_FOLLOWING_CORRELATION;
+  return isGuideMoving(motion) && getCorrelation(motion) < MIN_FOLLOWING_CORRELATION;
 }
 
 function isNearlyStill(motion: LimbMotion, maxRatio: number): boolean {
@@ -84,7 +93,14 @@ function isResting(motion: LimbMotion): boolean {
   );
 }
 
-function isMarking(motion: LimbMotion): boolean {
-  const maxRatio = Math.min(1 / MAX_SIZE_RATIO, MARKING_RATIO_PER_CORRELATION * getCorrelation(motion));
-  return motion.guideVariance > RESTING_VARIANCE && getMovementRatio(motion) < maxRatio;
+/** Both sides must be small; one small limb is a matter for a tip. */
+function isMarking(run: Run, lag: number): boolean {
+  const motion = measureMotion(run, LIMBS, lag);
+  // Marking is the right shapes made small, so the limit falls with the correlation.
+  const maxRatio = Math.min(1 / MAX_SIZE_RATIO, MAX_MARKING_RATIO * getCorrelation(motion));
+  return (
+    isGuideMoving(motion) &&
+    getMovementRatio(motion) < maxRatio &&
+    SIDES.every((side) => getMovementRatio(measureMotion(run, side, lag)) < MAX_MARKING_RATIO)
+  );
 }

@@ -14,7 +14,7 @@ export function createMoments(): Moments {
 
 /** Welford's update. Past `maxCount` samples, older ones fade exponentially. */
 export function addSample(moments: Moments, learner: number, guide: number, maxCount = Infinity): void {
-  if (moments.count < maxCount) moments.count++;
+  moments.count = Math.min(moments.count + 1, maxCount);
   const weight = 1 / moments.count;
   const learnerDelta = learner - moments.learnerMean;
   const guideDelta = guide - moments.guideMean;

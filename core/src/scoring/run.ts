@@ -4,6 +4,8 @@ import type { Timeline } from './timeline';
 
 /** 3 s: more than any lag that is examined. */
 const GUIDE_MARGIN = 90;
+/** Smoothing makes adjacent frames nearly equal, so statistics lose nothing by skipping some. */
+const PAIR_STRIDE = 3;
 
 /** The learner's frames beside the guide's. `learner[0]` is simultaneous with `guide[guideOffset]`. */
 export interface Run {
@@ -22,6 +24,19 @@ export function createRun(learner: Timeline, guide: Timeline, firstIndex: number
 /** The guide frame that the learner is dancing at `index` when she is `lag` frames behind. */
 export function getTarget(run: Run, index: number, lag: number): Skeleton | null {
   return getClampedItem(run.guide, run.guideOffset + index - lag);
+}
+
+/** Visits a sample of the frames that both dancers show, with the learner `lag` frames behind. */
+export function forEachPair(
+  run: Run,
+  lag: number,
+  visit: (learner: Skeleton, guide: Skeleton) => void,
+): void {
+  for (let index = 0; index < run.learner.length; index += PAIR_STRIDE) {
+    const skeleton = run.learner[index];
+    const target = getTarget(run, index, lag);
+    if (skeleton && target) visit(skeleton, target);
+  }
 }
 
 export function mapGuide(run: Run, transform: (skeleton: Skeleton) => Skeleton): Run {

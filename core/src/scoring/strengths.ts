@@ -1,9 +1,14 @@
 import { JOINT } from '../pose/joints';
 import type { TimeRange } from '../timing/types';
 import type { ComparedFrame } from './compareRun';
-import { getCorrelation, getMovementRatio, measureMotion, type LimbMotion } from './limbMotion';
+import {
+  getCorrelation,
+  getMovementRatio,
+  isGuideMoving,
+  measureMotion,
+  type LimbMotion,
+} from './limbMotion';
 import { ARMS, LEGS, LIMB_JOINTS, LIMBS, type Limb } from './limbs';
-import { RESTING_VARIANCE } from './mismatch';
 import { getMissRate } from './missRates';
 import { scorePassage, type Passage } from './passages';
 import type { Run } from './run';
@@ -64,5 +69,5 @@ export function findStrengths(input: StrengthInput): Strength[] {
 
 /** Matching limbs that the dance leaves at rest earns no praise. */
 function isDancedClosely(motion: LimbMotion): boolean {
-  return motion.guideVariance > RESTING_VARIANCE && getCorrelation(motion) >= MIN_CORRELATION;
+  return isGuideMoving(motion) && getCorrelation(motion) >= MIN_CORRELATION;
 }

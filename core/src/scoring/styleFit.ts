@@ -3,6 +3,7 @@ import type { GuideFit } from './guideFit';
 import { addSample, createMoments, type Moments } from './moments';
 import { getDistance, interpolatePoint } from './point';
 import { getOppositeJoint } from './skeleton';
+import { restoreTorsoLength } from './smoothing';
 import { clampValue } from './statistics';
 
 /** Professionals dance one choreography at sizes this far apart. */
@@ -13,11 +14,11 @@ const MAX_OFFSET = 0.15;
 const JITTER_VARIANCE = 0.02 ** 2;
 
 /** Moves each guide joint to the learner's mean position, and scales its moves to hers, within limits. */
-export function createStyleFit(maxPairCount?: number): GuideFit {
+export function createStyleFit(): GuideFit {
   const joints = JOINT_NAMES.map(() => ({ x: createMoments(), y: createMoments() }));
 
   return {
-    addPair(learner, guide) {
+    addPair(learner, guide, maxPairCount) {
       joints.forEach(({ x, y }, index) => {
         const joint = learner[index];
         const target = guide[index];
@@ -26,29 +27,31 @@ export function createStyleFit(maxPairCount?: number): GuideFit {
         addSample(y, joint.y, target.y, maxPairCount);
       });
     },
-    createTransform() {
+    createTransform(strength = 1) {
       const fits = joints.map(({ x, y }, index) => {
         const opposite = joints[getOppositeJoint(index)];
         const guideMean = { x: x.guideMean, y: y.guideMean };
         const learnerMean = { x: x.learnerMean, y: y.learnerMean };
-        const offsetShare = Math.min(1, MAX_OFFSET / getDistance(guideMean, learnerMean));
+        const offsetShare = strength * Math.min(1, MAX_OFFSET / getDistance(guideMean, learnerMean));
         const center = interpolatePoint(guideMean, learnerMean, offsetShare);
         return {
           guideMean,
           center,
-          ratioX: getSizeRatio(x, opposite.x),
-          ratioY: getSizeRatio(y, opposite.y),
+          ratioX: getSizeRatio(x, opposite.x) ** strength,
+          ratioY: getSizeRatio(y, opposite.y) ** strength,
         };
       });
       return (guide) =>
-        fits.map(({ guideMean, center, ratioX, ratioY }, index) => {
-          const joint = guide[index];
-          if (!joint) return null;
-          return {
-            x: center.x + (joint.x - guideMean.x) * ratioX,
-            y: center.y + (joint.y - guideMean.y) * ratioY,
-          };
-        });
+        restoreTorsoLength(
+          fits.map(({ guideMean, center, ratioX, ratioY }, index) => {
+            const joint = guide[index];
+            if (!joint) return null;
+            return {
+              x: center.x + (joint.x - guideMean.x) * ratioX,
+              y: center.y + (joint.y - guideMean.y) * ratioY,
+            };
+          }),
+        );
     },
   };
 }

@@ -7,7 +7,7 @@ import {
   normalizeSkeleton,
   type Skeleton,
 } from './skeleton';
-import { smoothSkeleton } from './smoothing';
+import { restoreTorsoLength, smoothSkeleton } from './smoothing';
 import { findMedian } from './statistics';
 
 /** Every track is resampled to this step of video time, so the camera's rate does not affect the score. */
@@ -41,6 +41,20 @@ export function getFrameSpan({ startMs, endMs }: TimeRange): { firstIndex: numbe
   return { firstIndex, frameCount: Math.max(0, getFrameIndex(endMs) - firstIndex) };
 }
 
+/** Visits the frames from `fromMs` to `toMs`, with how far between the two each one lies. */
+export function forEachFrameBetween(
+  fromMs: number,
+  toMs: number,
+  frameCount: number,
+  visit: (index: number, fraction: number) => void,
+): void {
+  if (toMs <= fromMs) return;
+  const lastIndex = Math.min(frameCount - 1, Math.floor(toMs / FRAME_MS));
+  for (let index = Math.max(0, Math.ceil(fromMs / FRAME_MS)); index <= lastIndex; index++) {
+    visit(index, (index * FRAME_MS - fromMs) / (toMs - fromMs));
+  }
+}
+
 /** Frame 0 lies at `tMs` 0. Samples more than `maxGapMs` apart leave the frames between them unseen. */
 export function createTimelineRecorder(frameCount: number, maxGapMs: number): TimelineRecorder {
   const resampled: Timeline = new Array<null>(frameCount).fill(null);
@@ -50,16 +64,9 @@ export function createTimelineRecorder(frameCount: number, maxGapMs: number): Ti
   let previous = NO_POSE;
   let previousSample: Sample | null = null;
 
-  function forEachFrame(fromMs: number, toMs: number, visit: (index: number, fraction: number) => void) {
-    if (toMs - fromMs > maxGapMs) return;
-    const lastIndex = Math.min(frameCount - 1, Math.floor(toMs / FRAME_MS));
-    for (let index = Math.max(0, Math.ceil(fromMs / FRAME_MS)); index <= lastIndex; index++) {
-      visit(index, (index * FRAME_MS - fromMs) / (toMs - fromMs));
-    }
-  }
-
   function resampleBetween(from: Sample, to: Sample) {
-    forEachFrame(from.tMs, to.tMs, (index, fraction) => {
+    if (to.tMs - from.tMs > maxGapMs) return;
+    forEachFrameBetween(from.tMs, to.tMs, frameCount, (index, fraction) => {
       resampled[index] = interpolateSkeleton(from.skeleton, to.skeleton, fraction);
       torsoLengths[index] = from.torsoLength + (to.torsoLength - from.torsoLength) * fraction;
     });
@@ -70,7 +77,8 @@ export function createTimelineRecorder(frameCount: number, maxGapMs: number): Ti
     if (!skeleton || !isSeen[index]) return null;
     const nearbyLengths = torsoLengths.slice(Math.max(0, index - TORSO_RADIUS), index + TORSO_RADIUS + 1);
     const torsoLength = findMedian(nearbyLengths.filter(Boolean));
-    return normalizeSkeleton(smoothSkeleton(skeleton, resampled, index), ORIGIN, torsoLength);
+    const smoothed = smoothSkeleton(skeleton, resampled, index);
+    return restoreTorsoLength(normalizeSkeleton(smoothed, ORIGIN, torsoLength));
   }
 
   function prepareFramesBefore(endIndex: number) {
@@ -91,7 +99,7 @@ export function createTimelineRecorder(frameCount: number, maxGapMs: number): Ti
       if (tMs <= previous.tMs) return;
       const torso = isWholeBodyVisible(skeleton) ? getTorso(skeleton) : null;
       const current = { tMs, isWholeBody: torso !== null };
-      forEachFrame(previous.tMs, tMs, (index, fraction) => {
+      forEachFrameBetween(previous.tMs, tMs, frameCount, (index, fraction) => {
         isSeen[index] = (fraction < 0.5 ? previous : current).isWholeBody;
       });
       previous = current;

@@ -1,12 +1,11 @@
 import { MAX_TIP_COUNT } from '../contract/sessions';
+import { getDrillTempo } from '../practice/tempos';
 import { LIMBS } from '../scoring/limbs';
 import { getCountSpan } from '../scoring/passages';
 import type { RunResult } from '../scoring/types';
 import type { TimeRange } from '../timing/types';
 import { BODY_PARTS } from './fixedTips';
 import { VARIANTS, type TipContext, type TipMessage } from './tipMessage';
-
-const DRILL_TEMPO = 0.5;
 
 /** Praise first, then what to change. A run without a score gets no tips: its reason is the advice. */
 export function selectTips(result: RunResult, context: TipContext): TipMessage[] {
@@ -50,7 +49,7 @@ function suggestLoop(
   range: TimeRange,
   { beatGrid, tempo }: TipContext,
 ): Pick<TipMessage, 'hintKey' | 'loop'> {
-  const loop = { range, tempo: Math.min(tempo, DRILL_TEMPO), ...getCountSpan(range, beatGrid) };
+  const loop = { range, tempo: getDrillTempo(tempo), ...getCountSpan(range, beatGrid) };
   return { hintKey: 'loop', loop };
 }
 
