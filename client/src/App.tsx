@@ -1,7 +1,6 @@
 import '../global.css';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/toast/ToastHost';
 import type { Adapters } from './interfaces/Adapters';
@@ -10,6 +9,7 @@ import { loadPreferences } from './preferences/preferences';
 import { AccountProvider } from './provider/AccountProvider';
 import { AdaptersContext } from './provider/AdaptersContext';
 import { RootNavigator } from './routes/RootNavigator';
+import { lockPortrait } from './screens/practice/device/orientation';
 import { AppTheme } from './theme/AppTheme';
 import { loadFonts } from './theme/loadFonts';
 
@@ -31,23 +31,22 @@ export function App({ adapters, children }: AppProps) {
   const [isPrepared, setIsPrepared] = useState(false);
 
   useEffect(() => {
+    lockPortrait();
     void prepareApp().then(() => setIsPrepared(true));
   }, []);
 
   if (!isPrepared) return null;
   return (
     <AdaptersContext value={adapters}>
-      <GestureHandlerRootView onLayout={() => void hideAsync()}>
-        <SafeAreaProvider>
-          <AppTheme>
-            <AccountProvider>
-              <RootNavigator />
-              {children}
-            </AccountProvider>
-            <ToastHost />
-          </AppTheme>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider onLayout={() => void hideAsync()}>
+        <AppTheme>
+          <AccountProvider>
+            <RootNavigator />
+            {children}
+          </AccountProvider>
+          <ToastHost />
+        </AppTheme>
+      </SafeAreaProvider>
     </AdaptersContext>
   );
 }

@@ -3,6 +3,8 @@ import { useMemo } from 'react';
 import type { Language } from '@glowstep/core/contract/enums';
 import { useLanguage } from './i18n';
 
+const HALF_YEAR_MS = 183 * 24 * 60 * 60 * 1000;
+
 function createFormatters(language: Language) {
   // The device's region decides the date order, as in "8 January" and "January 8".
   const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
@@ -10,10 +12,10 @@ function createFormatters(language: Language) {
   return {
     formatNumber: (value: number) => numberFormat.format(value),
     formatTempo: (tempo: number) => `${numberFormat.format(tempo)}×`,
-    /** Day and month, and the year when it is not the current one. */
+    /** Day and month, and the year when the date is over half a year away. */
     formatDate(instant: Date | string, month: 'short' | 'long' = 'long'): string {
       const date = new Date(instant);
-      const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+      const year = Math.abs(date.getTime() - Date.now()) > HALF_YEAR_MS ? 'numeric' : undefined;
       return date.toLocaleDateString(locale, { day: 'numeric', month, year });
     },
   };

@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { View } from 'react-native';
 import { isOnboarded, type User } from '@glowstep/core/contract/profile';
 import { useScreenInsets } from '../components/layout/useScreenInsets';
@@ -14,19 +14,17 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { RoutineDetailScreen } from '../screens/routine/RoutineDetailScreen';
 import { usePurchaseSync } from '../services/entitlement';
 import { useUser } from '../services/profile';
+import { deferScreen } from './deferredScreens';
 import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
 import { NavigationRoot } from './NavigationRoot';
 import type { RootStackParams } from './params';
-import { importPracticeScreens } from './screenChunks';
 import { useStackOptions } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParams>();
 
-const PracticeScreen = lazy(async () => ({ default: (await importPracticeScreens()).PracticeScreen }));
-const WholeRoutineScreen = lazy(async () => ({
-  default: (await importPracticeScreens()).WholeRoutineScreen,
-}));
+const PracticeScreen = deferScreen('PracticeScreen');
+const WholeRoutineScreen = deferScreen('WholeRoutineScreen');
 
 const LEGAL_SCREENS = (
   <>

@@ -1,8 +1,18 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Reanimated has the same hook, but importing it would put that library in the start-up script. */
+function useIsMotionReduced(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+  }, []);
+  return isMotionReduced;
+}
 
 /** Screens draw their own headers. Without `flex: 1` a card grows with its content in browsers and does not scroll. */
 export function useStackOptions(): StackNavigationOptions {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return { headerShown: false, cardStyle: { flex: 1 }, ...(isMotionReduced && { animation: 'none' }) };
 }

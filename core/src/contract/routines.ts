@@ -50,6 +50,6 @@ export interface JoinedMedia {
 export interface RoutineDetail extends Routine {
   /** In teaching order. */
   chapters: Chapter[];
-  /** Null when the routine is locked, and while the joined video is being encoded. */
+  /** Null when the routine is locked. */
   joinedMedia: JoinedMedia | null;
 }

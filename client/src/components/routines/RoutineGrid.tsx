@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Routine } from '@glowstep/core/contract/routines';
 import { useIsSubscribed } from '../../services/entitlement';
 import { CONTENT_WIDTH } from '../layout/Screen';
+import { RecyclingList } from '../lists/RecyclingList';
 import { RoutineCard } from './RoutineCard';
 
 const MIN_COLUMN_WIDTH = 190;
@@ -18,10 +18,9 @@ export function RoutineGrid({ routines, header, emptyState }: RoutineGridProps) 
   const { width } = useWindowDimensions();
   const isSubscribed = useIsSubscribed();
   return (
-    <FlashList
+    <RecyclingList
       data={routines}
       numColumns={Math.max(2, Math.floor(Math.min(width, CONTENT_WIDTH.wide) / MIN_COLUMN_WIDTH))}
-      keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View className="px-1.5 pb-4">
           <RoutineCard routine={item} hasBadge={!isSubscribed} />
@@ -29,9 +28,6 @@ export function RoutineGrid({ routines, header, emptyState }: RoutineGridProps) 
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      // By default the list would scroll to follow a card when a filter changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: 10, paddingTop: 8 }}
     />
   );

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Routine } from '@glowstep/core/contract/routines';
 import { IconButton } from '../../components/buttons/IconButton';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { RoutineCard } from '../../components/routines/RoutineCard';
 import { AppText } from '../../components/text/AppText';
 import { useIsSubscribed } from '../../services/entitlement';
@@ -34,17 +34,15 @@ export function RoutineRow({ title, routines, onSeeAll }: RoutineRowProps) {
         <AppText color="quiet">{t('home.emptyStyle')}</AppText>
       ) : (
         <View className="-mx-4">
-          <FlashList
+          <RecyclingList
             horizontal
             data={routines.slice(0, MAX_ROUTINE_COUNT)}
-            keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <View className="px-1.5" style={{ width: CELL_WIDTH * Math.min(Math.max(fontScale, 1), 1.5) }}>
                 <RoutineCard routine={item} hasBadge={!isSubscribed} />
               </View>
             )}
             showsHorizontalScrollIndicator={false}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingHorizontal: 10 }}
           />
         </View>

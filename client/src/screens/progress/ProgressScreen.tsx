@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '@glowstep/core/contract/sessions';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Screen } from '../../components/layout/Screen';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { DelayedSpinner } from '../../components/states/DelayedSpinner';
 import { QueryContent } from '../../components/states/QueryContent';
 import { StateMessage } from '../../components/states/StateMessage';
@@ -48,9 +48,8 @@ export function ProgressScreen() {
     >
       <QueryContent query={historyQuery}>
         {(sessions) => (
-          <FlashList
+          <RecyclingList
             data={sessions}
-            keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => (
               <HistoryRow
                 session={item}
@@ -62,7 +61,6 @@ export function ProgressScreen() {
             ListHeaderComponent={<ProgressSummary {...activity} />}
             ListEmptyComponent={EmptyHistory}
             onEndReached={loadNextPage}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 }}
           />
         )}

@@ -14,7 +14,7 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { AppText } from '../../components/text/AppText';
 import { formatDuration } from '../../locales/formatDuration';
 import type { RootScreenProps } from '../../routes/params';
-import { importPracticeScreens } from '../../routes/screenChunks';
+import { prefetchDeferredScreens } from '../../routes/deferredScreens';
 import { useEntitlement, useIsPlayable } from '../../services/entitlement';
 import { usePrefetchPracticeMedia } from '../../services/media';
 import { useRoutine } from '../../services/routines';
@@ -79,10 +79,7 @@ export function RoutineDetailScreen({ route }: RootScreenProps<'RoutineDetail'>)
   const { t } = useTranslation('catalogue');
   const routineQuery = useRoutine(route.params.routineId);
 
-  useEffect(() => {
-    // Only a prefetch: opening a chapter imports the screens again and reports a failure.
-    importPracticeScreens().catch(() => undefined);
-  }, []);
+  useEffect(() => prefetchDeferredScreens(), []);
 
   if (routineQuery.data) return <RoutineOverview routine={routineQuery.data} />;
   return (

@@ -1,5 +1,0 @@
-// In browsers each of these is a separate script, which Home does not wait for.
-
-export function importPracticeScreens() {
-  return import('../screens/practice/practiceScreens');
-}
