@@ -1,7 +1,7 @@
 import type { PoseTrack } from '@glowstep/core/pose/types';
-import { interpolatePoint } from '@glowstep/core/scoring/point';
 import {
   getTorso,
+  interpolateSkeleton,
   mirrorSkeleton,
   normalizeSkeleton,
   toSkeleton,
@@ -27,9 +27,6 @@ export function copyGuide(track: PoseTrack, isMirrored: boolean): Dance {
     if (nextIndex < 0) return skeletons[skeletons.length - 1];
     const previousMs = track.frames[nextIndex - 1].tMs;
     const fraction = (tMs - previousMs) / (track.frames[nextIndex].tMs - previousMs);
-    return skeletons[nextIndex - 1].map((from, jointIndex) => {
-      const to = skeletons[nextIndex][jointIndex];
-      return from && to && interpolatePoint(from, to, fraction);
-    });
+    return interpolateSkeleton(skeletons[nextIndex - 1], skeletons[nextIndex], fraction);
   };
 }

@@ -11,14 +11,14 @@ interface Miss {
 
 /** In the order in which they are added as the score falls. The scorer fits left and right together. */
 export const LIMB_MISSES: Miss[] = [
-  { jointIndex: JOINT.leftWrist, x: 0, y: 0.9 },
-  { jointIndex: JOINT.rightWrist, x: 0, y: 0.9 },
-  { jointIndex: JOINT.leftElbow, x: 0, y: 0.6 },
-  { jointIndex: JOINT.rightElbow, x: 0, y: 0.6 },
-  { jointIndex: JOINT.leftAnkle, x: 0.8, y: 0 },
-  { jointIndex: JOINT.rightAnkle, x: -0.8, y: 0 },
-  { jointIndex: JOINT.leftKnee, x: 0.6, y: 0 },
-  { jointIndex: JOINT.rightKnee, x: -0.6, y: 0 },
+  { jointIndex: JOINT.leftWrist, x: 0, y: 1.1 },
+  { jointIndex: JOINT.rightWrist, x: 0, y: 1.1 },
+  { jointIndex: JOINT.leftAnkle, x: 0, y: -0.9 },
+  { jointIndex: JOINT.rightAnkle, x: 0, y: -0.9 },
+  { jointIndex: JOINT.leftKnee, x: 0.5, y: -0.5 },
+  { jointIndex: JOINT.rightKnee, x: -0.5, y: -0.5 },
+  { jointIndex: JOINT.leftElbow, x: 0, y: 0.8 },
+  { jointIndex: JOINT.rightElbow, x: 0, y: 0.8 },
 ];
 export const LEFT_ARM_MISSES: Miss[] = [
   { jointIndex: JOINT.leftWrist, x: 0, y: 0.6 },
