@@ -16,10 +16,15 @@ function waitForFrame(video: HTMLVideoElement): Promise<VideoFrameCallbackMetada
     if (video.ended) return rejectFrame();
     const timeout = setTimeout(rejectFrame, FRAME_TIMEOUT_MS);
     video.onended = rejectFrame;
-    video.requestVideoFrameCallback((_, metadata) => {
-      clearTimeout(timeout);
-      resolve(metadata);
-    });
+    const requestFrame = () =>
+      video.requestVideoFrameCallback((_, metadata) => {
+        clearTimeout(timeout);
+        resolve(metadata);
+      });
+    // expo-camera reports that it is ready before it attaches the stream.
+    if (video.readyState < video.HAVE_CURRENT_DATA)
+      video.addEventListener('loadeddata', requestFrame, { once: true });
+    else requestFrame();
   });
 }
 

@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { getButton, getPracticePath, RUN_TIMEOUT } from './support/practice';
+
+test.use({ permissions: ['camera'], serviceWorkers: 'block' });
+
+/** Records every camera track in `cameraTracks`. Opening the camera waits for `cameraGate`, if it is set. */
+function watchCamera() {
+  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  window.cameraTracks = [];
+  navigator.mediaDevices.getUserMedia = async (constraints) => {
+    const stream = await getUserMedia(constraints);
+    window.cameraTracks.push(...stream.getTracks());
+    await window.cameraGate?.promise;
+    return stream;
+  };
+}
+
+function readTrackStates(page: Page): Promise<string[]> {
+  return page.evaluate(() => window.cameraTracks.map(({ readyState }) => readyState));
+}
+
+/** Chromium's synthetic camera shows no person, so this hint means that the model has seen its frames. */
+async function waitForTracking(page: Page): Promise<void> {
+  await expect(page.getByText('Step in', { exact: true })).toBeVisible(RUN_TIMEOUT);
+}
+
+function leavePractice(page: Page): Promise<void> {
+  return page
+    .getByRole('button', { name: /^(Back|Close)/ })
+    .last()
+    .click();
+}
+
+test.beforeEach(async ({ page, signInAsNewLearner }) => {
+  await signInAsNewLearner();
+  await page.addInitScript(watchCamera);
+});
+
+test('a camera that opens after the learner has left is released', async ({ page }) => {
+  await page.addInitScript(() => (window.cameraGate = Promise.withResolvers()));
+  await page.goto(getPracticePath('match'));
+  await expect.poll(() => readTrackStates(page), RUN_TIMEOUT).toEqual(['live']);
+
+  await leavePractice(page);
+  await expect(page.getByTestId('pro-video')).toHaveCount(0);
+  await page.evaluate(() => window.cameraGate.resolve());
+
+  await expect.poll(() => readTrackStates(page)).toEqual(['ended']);
+});
+
+test('a camera that is unplugged is reported, and Retry resumes tracking', async ({ page }) => {
+  await page.goto(getPracticePath('match'));
+  await waitForTracking(page);
+
+  await page.evaluate(() => window.cameraTracks[0].stop());
+  await expect(page.getByText("The camera didn't start")).toBeVisible(RUN_TIMEOUT);
+  await getButton(page, 'Retry').click();
+
+  await waitForTracking(page);
+  expect(await readTrackStates(page)).toEqual(['ended', 'live']);
+});
