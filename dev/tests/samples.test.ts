@@ -40,6 +40,11 @@ describe('sample catalogue', () => {
     expect(getLengthMs(routines[0].chapters[0])).toBe(8000);
   });
 
+  test('tempos and chapter times are integers, as their database columns require', () => {
+    const values = routines.flatMap(({ bpm, chapters }) => [bpm, ...chapters.map(({ endMs }) => endMs)]);
+    expect(values.filter((value) => !Number.isInteger(value))).toEqual([]);
+  });
+
   test('the manifest matches the routine definitions', () => {
     expect(routines).toEqual(ROUTINE_DEFINITIONS.map(createManifestEntry));
   });

@@ -14,7 +14,7 @@ export function createManifestEntry({ listing, beatMs, chapters }: RoutineDefini
   return {
     ...listing,
     songCredit: 'Glowstep Studio',
-    bpm: getBpm(beatGrid),
+    bpm: Math.round(getBpm(beatGrid)),
     coverFile: `${listing.slug}/cover.jpg`,
     chapters: chapters.map(({ title }, index) => ({
       title,
