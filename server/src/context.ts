@@ -1,3 +1,4 @@
+import type pg from 'pg';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
@@ -19,5 +20,6 @@ export interface ServerAdapters {
 export interface ServerContext extends ServerAdapters {
   settings: ServerSettings;
   sequelize: Sequelize;
+  readPool: pg.Pool;
   jobQueue: PgBoss;
 }

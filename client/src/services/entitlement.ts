@@ -3,8 +3,8 @@ import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { grantsAccess } from '@glowstep/core/access/entitlement';
 import type { Entitlement } from '@glowstep/core/contract/entitlement';
 import type { Billing } from '../interfaces/Billing';
-import { useAdapters } from '../provider/AdaptersContext';
 import { useApi, useUserId } from '../provider/AccountContext';
+import { useAdapters } from '../provider/AdaptersContext';
 import { invalidateRoutines } from './routines';
 
 const ENTITLEMENT_KEY = ['entitlement'];
@@ -39,6 +39,12 @@ export function useIsSubscribed(): boolean {
     subscribeToClock,
     () => entitlement !== undefined && grantsAccess(entitlement, Date.now()),
   );
+}
+
+/** True for a renewing subscription that grants no access because its last confirmation is too old. */
+export function useIsConfirmationOverdue(): boolean {
+  const { data: entitlement } = useEntitlement();
+  return !useIsSubscribed() && entitlement !== undefined && entitlement.active && entitlement.willRenew;
 }
 
 export function useIsPlayable(): (routine: { isFree: boolean }) => boolean {

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { useScreenInsets } from '../../components/layout/useScreenInsets';
@@ -9,13 +9,16 @@ import { Notice } from '../../components/states/Notice';
 import { AppText } from '../../components/text/AppText';
 import { showToast } from '../../components/toast/showToast';
 import { useAdapters } from '../../provider/AdaptersContext';
-import { useIsSubscribed, usePlans } from '../../services/entitlement';
+import { useIsConfirmationOverdue, useIsSubscribed, usePlans } from '../../services/entitlement';
 import { LegalLinks } from '../legal/LegalLinks';
+import { BenefitList } from './BenefitList';
 import { CoverFan } from './CoverFan';
-import { PaywallPitch } from './PaywallPitch';
 import { PlanList } from './PlanList';
 import { rankPlans } from './planPricing';
 import { PurchaseActions } from './PurchaseActions';
+
+/** Below this window height the plans come before the benefits, so that they show without scrolling. */
+const MIN_TALL_HEIGHT = 720;
 
 function useCloseWhenSubscribed(): void {
   const { t } = useTranslation('subscription');
@@ -33,8 +36,10 @@ export function PaywallScreen() {
   const { t } = useTranslation(['subscription', 'common']);
   const navigation = useNavigation();
   const insets = useScreenInsets();
+  const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
   const { hasStore } = useAdapters().billing;
   const plansQuery = usePlans();
+  const isConfirmationOverdue = useIsConfirmationOverdue();
   const [chosenPlanId, setChosenPlanId] = useState<string>();
   useCloseWhenSubscribed();
 
@@ -44,7 +49,11 @@ export function PaywallScreen() {
   return (
     <View className="flex-1">
       <HeroScreen hero={<CoverFan />} heroShare={0.27} footer={<PurchaseActions plan={selectedPlan} />}>
-        <PaywallPitch />
+        {isConfirmationOverdue && <Notice icon="verified" message={t('status.reconnect')} />}
+        <AppText variant="title" className="text-center">
+          {t('title')}
+        </AppText>
+        {isTall && <BenefitList />}
         {hasStore ? (
           <PlanList
             query={plansQuery}
@@ -55,6 +64,7 @@ export function PaywallScreen() {
         ) : (
           <Notice icon="smartphone" message={t('noStore')} />
         )}
+        {!isTall && <BenefitList />}
         <View>
           <AppText variant="small" color="quiet" className="text-center">
             {t('cancellingNote')}

@@ -7,7 +7,7 @@ import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { showToast } from '../../components/toast/showToast';
 import { useFormatters } from '../../locales/useFormatters';
-import { useEntitlement, useIsSubscribed } from '../../services/entitlement';
+import { useEntitlement, useIsConfirmationOverdue, useIsSubscribed } from '../../services/entitlement';
 
 function ActiveRow({ entitlement: { expiresAt, willRenew, managementUrl } }: { entitlement: Entitlement }) {
   const { t } = useTranslation(['subscription', 'common']);
@@ -36,11 +36,11 @@ function StatusRow() {
   const navigation = useNavigation();
   const { data: entitlement, isLoading } = useEntitlement();
   const isSubscribed = useIsSubscribed();
+  const isConfirmationOverdue = useIsConfirmationOverdue();
 
   if (isLoading) return <Row icon="hourglass-empty" label={t('common:loading')} />;
   if (entitlement && isSubscribed) return <ActiveRow entitlement={entitlement} />;
-  // A renewing subscription that grants no access is one whose last confirmation is too old.
-  if (!entitlement || (entitlement.active && entitlement.willRenew)) {
+  if (!entitlement || isConfirmationOverdue) {
     return <Row icon="cloud-off" label={t('status.unknown')} detail={t('status.reconnect')} />;
   }
   const hasLapsed = entitlement.productId !== null;
