@@ -6,12 +6,14 @@ import { createMediaStore } from './media/createMediaStore';
 import { createPoseSource } from './pose/createPoseSource';
 import { createPlatformSignIn } from './signIn/createPlatformSignIn';
 import { createTokenStore } from './tokens/createTokenStore';
+import { createFileUploader } from './uploads/createFileUploader';
 
 export function createAdapters(apiOrigin = getApiOrigin()): Adapters {
   return {
     apiOrigin,
     billing: createBilling(),
     connectivity: createConnectivity(apiOrigin),
+    fileUploader: createFileUploader(),
     mediaStore: createMediaStore(),
     platformSignIn: createPlatformSignIn(apiOrigin),
     poseSource: createPoseSource(),

@@ -1,5 +1,6 @@
 import type { BillingProvider } from './Billing';
 import type { Connectivity } from './Connectivity';
+import type { FileUploader } from './FileUploader';
 import type { MediaStore } from './MediaStore';
 import type { PlatformSignIn } from './PlatformSignIn';
 import type { PoseSource } from './PoseSource';
@@ -10,6 +11,7 @@ export interface Adapters {
   apiOrigin: string;
   billing: BillingProvider;
   connectivity: Connectivity;
+  fileUploader: FileUploader;
   mediaStore: MediaStore;
   platformSignIn: PlatformSignIn;
   poseSource: PoseSource;
