@@ -12,14 +12,17 @@ import { getClampedItem } from '../scoring/guideTimeline';
 import { createMotionMeter, getCorrelation, type LimbMotion, type MotionMeter } from '../scoring/limbMotion';
 import { LIMBS } from '../scoring/limbs';
 import { matchJoints, type JointMatches } from '../scoring/matchScore';
-import type { Skeleton } from '../scoring/skeleton';
+import { interpolateSkeleton, type Skeleton } from '../scoring/skeleton';
 import { findMaxBy } from '../scoring/statistics';
 import { createStyleFit } from '../scoring/styleFit';
 import { getFrameIndex, type Timeline } from '../scoring/timeline';
+import { getSmoothingWeight } from './filters';
 
 /** In video time: how much of the dance so far stands in for the whole run. */
 const RUN_MEMORY_MS = 10_000;
 const RECENT_MEMORY_MS = 800;
+/** A trailing average delays her by about this much, which the allowance for lag absorbs. */
+const SMOOTHING_MS = 67;
 /** Poses taken before the music starts, to give the waiting phantom her build. */
 const INITIAL_BUILD_POSE_COUNT = 30;
 
@@ -47,9 +50,17 @@ export function createLiveMatcher(guide: Timeline): LiveMatcher {
   const metersByLag: Record<number, MotionMeter> = {};
   let applyBuild = buildFit.createTransform();
   let poseCount = 0;
+  let smoothed: Skeleton = [];
 
   const getMeter = (lag: number) => (metersByLag[lag] ??= createMotionMeter(LIMBS));
   const getTarget = (tMs: number, lag: number) => getClampedItem(guide, getFrameIndex(tMs) - lag);
+
+  function smoothPose(pose: LivePose): LivePose {
+    const weight = pose.playedMs > 0 ? getSmoothingWeight(pose.playedMs, SMOOTHING_MS) : 1;
+    const blended = interpolateSkeleton(smoothed, pose.skeleton, weight);
+    smoothed = pose.skeleton.map((joint, index) => blended[index] ?? joint);
+    return { ...pose, skeleton: smoothed };
+  }
 
   function estimateLag({ skeleton, tMs, playedMs }: LivePose, allowedLags: number[]): number {
     if (playedMs === 0) return 0;
@@ -73,7 +84,8 @@ export function createLiveMatcher(guide: Timeline): LiveMatcher {
   }
 
   return {
-    matchPose(pose) {
+    matchPose(rawPose) {
+      const pose = smoothPose(rawPose);
       const { skeleton, tMs, tempo, playedMs } = pose;
       const allowedLags = playedMs > 0 ? listAllowedLags(tempo) : [0];
       const lag = estimateLag(pose, allowedLags);

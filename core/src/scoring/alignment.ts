@@ -10,7 +10,7 @@ import { getFrameIndex } from './timeline';
 const MIN_LAG_MS = -150;
 const MAX_LAG_MS = 400;
 /** Real attempts at a choreography correlate with it above this, and other dances below. */
-export const MIN_FOLLOWING_CORRELATION = 0.42;
+export const MIN_FOLLOWING_CORRELATION = 0.45;
 const CHANCE_CORRELATION = 0.25;
 /** A joint's cost rises from 0 to 1 between these distances: a miss with soft edges. */
 const FREE_DISTANCE = MATCH_TOLERANCE - 0.05;

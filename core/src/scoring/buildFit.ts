@@ -7,8 +7,10 @@ import { clampValue } from './statistics';
 
 type Bone = { from: number; to: number };
 
-/** Adults' proportions differ by less than this; a larger ratio is a limb pointing at the camera. */
+/** Adults' proportions differ by less than this. */
 const MAX_LENGTH_RATIO = 1.25;
+/** Lengths further apart than this in one frame mean that one of the bones points at the camera. */
+const FORESHORTENING_RATIO = 1.6;
 
 /** Bones that share one ratio, parents first. A span grows from its centre, a limb bone from its parent. */
 const BONE_GROUPS: { isSpan: boolean; bones: Bone[] }[] = [
@@ -33,7 +35,9 @@ export function createBuildFit(): GuideFit {
         for (const bone of bones) {
           const learnerLength = measureBone(learner, bone);
           const guideLength = measureBone(guide, bone);
-          if (learnerLength && guideLength) addSample(lengths, learnerLength, guideLength, maxPairCount);
+          if (!learnerLength || !guideLength) continue;
+          const ratio = Math.max(learnerLength / guideLength, guideLength / learnerLength);
+          if (ratio <= FORESHORTENING_RATIO) addSample(lengths, learnerLength, guideLength, maxPairCount);
         }
       }
     },

@@ -17,7 +17,7 @@ import { MAX_SIZE_RATIO } from './styleFit';
 import type { Mismatch } from './types';
 
 /** By this much another reading of the run must correlate better to be believed. */
-const CLEAR_CORRELATION_GAIN = 0.2;
+const CLEAR_CORRELATION_GAIN = 0.15;
 /** Beside a big dance, fidgeting also counts as rest: these are shares of the guide's movement. */
 const MAX_STANDING_RATIO = 0.3;
 const MAX_RESTING_RATIO = 0.65;
@@ -25,6 +25,9 @@ const MAX_RESTING_RATIO = 0.65;
 const MIN_DANCING_SLOPE = 0.24;
 /** A side of the body that moves more than this share of the guide's is not marking. */
 const MAX_MARKING_RATIO = 0.78;
+/** Stops are found in windows of one second. */
+const STOP_WINDOW_FRAMES = 30;
+const MAX_STOPPED_SHARE = 1 / 3;
 const SIDES = ARMS.map((arm, index) => [arm, LEGS[index]]);
 
 export interface MismatchInput {
@@ -56,6 +59,7 @@ export function findMismatch(input: MismatchInput): Mismatch | null {
   const legs = measureMotion(run, LEGS, lag);
   if (isResting(arms) && !isIgnoringGuide(legs)) return 'armsResting';
   if (isResting(legs) && !isIgnoringGuide(arms)) return 'legsResting';
+  if (getStoppedShare(run, lag) >= MAX_STOPPED_SHARE) return 'stopped';
   if (isIgnoringGuide(motion) || isResting(arms) || isResting(legs)) return 'otherDance';
   return isMarking(input.recordedRun, lag) ? 'marking' : null;
 }
@@ -74,6 +78,19 @@ function findBetterReading(input: MismatchInput, correlation: number): Mismatch 
   const best = findMaxBy(readings, (reading) => reading.correlation);
   const threshold = Math.max(correlation, MIN_FOLLOWING_CORRELATION) + CLEAR_CORRELATION_GAIN;
   return best.correlation >= threshold ? best.mismatch : null;
+}
+
+/** The share of the run in which she stood while the guide danced. */
+function getStoppedShare(run: Run, lag: number): number {
+  const windowCount = Math.floor(run.learner.length / STOP_WINDOW_FRAMES);
+  const stops = listIntegers(0, windowCount - 1).filter((windowIndex) => {
+    const start = windowIndex * STOP_WINDOW_FRAMES;
+    const learner = run.learner.slice(start, start + STOP_WINDOW_FRAMES);
+    const motion = measureMotion({ ...run, learner, guideOffset: run.guideOffset + start }, LIMBS, lag);
+    // Small dancing is also nearly still within one second, so the guide must move far more.
+    return isIgnoringGuide(motion) && getMovementRatio(motion) < MAX_STANDING_RATIO;
+  });
+  return stops.length / Math.max(1, windowCount);
 }
 
 function isIgnoringGuide(motion: LimbMotion): boolean {

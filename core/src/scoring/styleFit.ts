@@ -10,6 +10,8 @@ import { clampValue } from './statistics';
 export const MAX_SIZE_RATIO = 1.5;
 /** In torso lengths: how far a tilted or low camera, or a personal stance, displaces a joint for a whole run. */
 const MAX_OFFSET = 0.15;
+/** A joint further off is a slip, not style. Fitting to it would cost her the passages that she got right. */
+const MAX_STYLE_DISTANCE = 0.5;
 /** The variance of pose-model jitter; a joint that moves less keeps a size ratio near 1. */
 const JITTER_VARIANCE = 0.02 ** 2;
 
@@ -22,7 +24,7 @@ export function createStyleFit(): GuideFit {
       joints.forEach(({ x, y }, index) => {
         const joint = learner[index];
         const target = guide[index];
-        if (!joint || !target) return;
+        if (!joint || !target || getDistance(joint, target) > MAX_STYLE_DISTANCE) return;
         addSample(x, joint.x, target.x, maxPairCount);
         addSample(y, joint.y, target.y, maxPairCount);
       });

@@ -4,7 +4,14 @@ import type { Limb } from './limbs';
 
 /** A way in which the run as a whole is not the guide's dance. It withholds a pass, never a lower score. */
 export type Mismatch =
-  'otherSide' | 'behindBeat' | 'aheadOfBeat' | 'otherDance' | 'marking' | 'armsResting' | 'legsResting';
+  | 'otherSide'
+  | 'behindBeat'
+  | 'aheadOfBeat'
+  | 'stopped'
+  | 'otherDance'
+  | 'marking'
+  | 'armsResting'
+  | 'legsResting';
 
 /** `noGuide`: the guide shows no dancer in the scored range. */
 export type NoScoreReason = 'stepBack' | 'standingStill' | 'noGuide' | Mismatch;
