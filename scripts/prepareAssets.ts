@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { getModelFileName, type ModelVariant } from '@glowstep/core/pose/model';
+import { getModelFileName, INPUT_WIDTHS, type ModelVariant } from '@glowstep/core/pose/model';
 import { prunePoseModel } from './models/prunePoseModel';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
@@ -34,7 +34,8 @@ function writeAsset(directory: string, fileName: string, content: Uint8Array): v
 }
 
 function writeModel(variant: ModelVariant, directories: string[]): void {
-  const model = prunePoseModel(readPackageFile(`@mediapipe/pose/pose_landmark_${variant}.tflite`));
+  const publishedModel = readPackageFile(`@mediapipe/pose/pose_landmark_${variant}.tflite`);
+  const model = prunePoseModel(publishedModel, INPUT_WIDTHS[variant]);
   for (const directory of directories) writeAsset(directory, getModelFileName(variant), model);
 }
 

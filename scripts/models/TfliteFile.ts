@@ -1,135 +1,127 @@
-import { ByteBuffer } from 'flatbuffers';
+import { FlatBufferEditor } from './FlatBufferEditor';
 
-/** Field indices in TensorFlow Lite's schema.fbs. */
+/** Field indices and enum values in TensorFlow Lite's schema.fbs. */
 const FIELD = {
+  modelOperatorCodes: 1,
   modelSubgraphs: 2,
   modelBuffers: 4,
+  operatorCodeBuiltin: 0,
   subgraphTensors: 0,
   subgraphOutputs: 2,
   subgraphOperators: 3,
   tensorShape: 0,
+  tensorType: 1,
   tensorBuffer: 2,
   tensorName: 3,
+  operatorCodeIndex: 0,
   operatorInputs: 1,
   operatorOutputs: 2,
+  operatorOptionsType: 3,
   bufferData: 0,
 };
-const INT_BYTES = 4;
+const OPERATOR_TYPES: Partial<Record<number, OperatorType>> = {
+  0: 'add',
+  3: 'convolution',
+  23: 'resize',
+  34: 'pad',
+};
+const TYPE_INT32 = 2;
+const OPTIONS_NONE = 0;
 
-/** `inputs` and `outputs` are tensor indices. */
+type OperatorType = 'add' | 'convolution' | 'resize' | 'pad' | 'other';
+
+/** `inputs` and `output` are tensor indices. */
 export interface Operator {
   position: number;
+  type: OperatorType;
   inputs: number[];
-  outputs: number[];
+  output: number;
 }
 
-interface Vector {
-  start: number;
-  length: number;
-}
-
-/**
- * Edits the first subgraph of a .tflite FlatBuffer in place. Vectors can only shrink, so no offset moves
- * and everything that is not edited stays as published.
- */
+/** Edits the first subgraph of a .tflite file in place. */
 export class TfliteFile {
-  private readonly buffer: ByteBuffer;
+  private readonly editor: FlatBufferEditor;
   private readonly subgraph: number;
   private readonly tensors: number[];
-  private readonly dataBuffers: number[];
+  /** Indexed by an operator's code index. */
+  private readonly operatorTypes: OperatorType[];
 
   constructor(bytes: Uint8Array) {
-    this.buffer = new ByteBuffer(bytes);
-    const model = this.buffer.__indirect(0);
-    [this.subgraph] = this.readTables(model, FIELD.modelSubgraphs);
-    this.tensors = this.readTables(this.subgraph, FIELD.subgraphTensors);
-    this.dataBuffers = this.readTables(model, FIELD.modelBuffers);
+    this.editor = new FlatBufferEditor(bytes);
+    [this.subgraph] = this.editor.readTables(this.editor.root, FIELD.modelSubgraphs);
+    this.tensors = this.editor.readTables(this.subgraph, FIELD.subgraphTensors);
+    this.operatorTypes = this.editor
+      .readTables(this.editor.root, FIELD.modelOperatorCodes)
+      .map((code) => OPERATOR_TYPES[this.editor.readByte(code, FIELD.operatorCodeBuiltin)] ?? 'other');
   }
 
   findTensor(name: string): number {
     const index = this.tensors.findIndex(
-      (tensor) => this.buffer.__string(this.findField(tensor, FIELD.tensorName)) === name,
+      (tensor) => this.editor.readString(tensor, FIELD.tensorName) === name,
     );
     if (index < 0) throw new Error(`The model has no tensor named ${name}.`);
     return index;
   }
 
+  findProducer(tensorIndex: number): Operator {
+    const producer = this.getOperators().find(({ output }) => output === tensorIndex);
+    if (!producer) throw new Error(`No operator produces tensor ${tensorIndex}.`);
+    return producer;
+  }
+
   getShape(tensorIndex: number): number[] {
-    return this.readIntegers(this.tensors[tensorIndex], FIELD.tensorShape);
+    return this.editor.readIntegers(this.tensors[tensorIndex], FIELD.tensorShape);
   }
 
   setShape(tensorIndex: number, shape: number[]): void {
-    this.writeIntegers(this.tensors[tensorIndex], FIELD.tensorShape, shape);
+    this.editor.writeIntegers(this.tensors[tensorIndex], FIELD.tensorShape, shape);
   }
 
   getData(tensorIndex: number): Uint8Array {
-    const { start, length } = this.findData(tensorIndex);
-    return this.buffer.bytes().subarray(start, start + length);
+    return this.editor.readBytes(this.findBuffer(tensorIndex), FIELD.bufferData);
   }
 
   setData(tensorIndex: number, data: Uint8Array): void {
-    const vector = this.findData(tensorIndex);
-    this.shrinkVector(vector, data.length);
-    this.buffer.bytes().set(data, vector.start);
+    this.editor.writeBytes(this.findBuffer(tensorIndex), FIELD.bufferData, data);
+  }
+
+  /** Overwrites a constant tensor of any type with int32 `values`. */
+  setIntegers(tensorIndex: number, shape: number[], values: number[]): void {
+    this.editor.writeByte(this.tensors[tensorIndex], FIELD.tensorType, TYPE_INT32);
+    this.setShape(tensorIndex, shape);
+    this.setData(tensorIndex, new Uint8Array(Int32Array.from(values).buffer));
   }
 
   setOutputs(tensorIndices: number[]): void {
-    this.writeIntegers(this.subgraph, FIELD.subgraphOutputs, tensorIndices);
+    this.editor.writeIntegers(this.subgraph, FIELD.subgraphOutputs, tensorIndices);
   }
 
   /** In execution order. */
   getOperators(): Operator[] {
-    return this.readTables(this.subgraph, FIELD.subgraphOperators).map((position) => ({
+    return this.editor.readTables(this.subgraph, FIELD.subgraphOperators).map((position) => ({
       position,
-      inputs: this.readIntegers(position, FIELD.operatorInputs),
-      outputs: this.readIntegers(position, FIELD.operatorOutputs),
+      type: this.operatorTypes[this.editor.readInteger(position, FIELD.operatorCodeIndex)],
+      inputs: this.editor.readIntegers(position, FIELD.operatorInputs),
+      output: this.editor.readIntegers(position, FIELD.operatorOutputs)[0],
     }));
   }
 
   setOperators(operators: Operator[]): void {
-    const { start } = this.findVector(this.subgraph, FIELD.subgraphOperators);
-    const offsets = operators.map(({ position }, index) => position - (start + index * INT_BYTES));
-    this.writeIntegers(this.subgraph, FIELD.subgraphOperators, offsets);
+    const tables = operators.map(({ position }) => position);
+    this.editor.writeTables(this.subgraph, FIELD.subgraphOperators, tables);
   }
 
-  private findField(table: number, field: number): number {
-    // A vtable starts with two 16-bit sizes, followed by one 16-bit offset per field.
-    const offset = this.buffer.__offset(table, 4 + field * 2);
-    if (offset === 0) throw new Error(`The table at byte ${table} has no field ${field}.`);
-    return table + offset;
+  setInputs({ position }: Operator, tensorIndices: number[]): void {
+    this.editor.writeIntegers(position, FIELD.operatorInputs, tensorIndices);
   }
 
-  private findVector(table: number, field: number): Vector {
-    const position = this.findField(table, field);
-    return { start: this.buffer.__vector(position), length: this.buffer.__vector_len(position) };
+  convertToPad({ position }: Operator): void {
+    this.editor.writeInteger(position, FIELD.operatorCodeIndex, this.operatorTypes.indexOf('pad'));
+    this.editor.writeByte(position, FIELD.operatorOptionsType, OPTIONS_NONE);
   }
 
-  private findData(tensorIndex: number): Vector {
-    const bufferIndex = this.buffer.readUint32(this.findField(this.tensors[tensorIndex], FIELD.tensorBuffer));
-    return this.findVector(this.dataBuffers[bufferIndex], FIELD.bufferData);
-  }
-
-  private shrinkVector({ start, length }: Vector, newLength: number): void {
-    if (newLength > length) throw new Error(`A vector of length ${length} cannot grow to ${newLength}.`);
-    this.buffer.writeInt32(start - INT_BYTES, newLength);
-  }
-
-  private getElementPositions(table: number, field: number): number[] {
-    const { start, length } = this.findVector(table, field);
-    return Array.from({ length }, (_, index) => start + index * INT_BYTES);
-  }
-
-  private readTables(table: number, field: number): number[] {
-    return this.getElementPositions(table, field).map((position) => this.buffer.__indirect(position));
-  }
-
-  private readIntegers(table: number, field: number): number[] {
-    return this.getElementPositions(table, field).map((position) => this.buffer.readInt32(position));
-  }
-
-  private writeIntegers(table: number, field: number, values: number[]): void {
-    const vector = this.findVector(table, field);
-    this.shrinkVector(vector, values.length);
-    values.forEach((value, index) => this.buffer.writeInt32(vector.start + index * INT_BYTES, value));
+  private findBuffer(tensorIndex: number): number {
+    const bufferIndex = this.editor.readInteger(this.tensors[tensorIndex], FIELD.tensorBuffer);
+    return this.editor.readTables(this.editor.root, FIELD.modelBuffers)[bufferIndex];
   }
 }

@@ -1,35 +1,26 @@
-import { JOINT_LANDMARKS } from '@glowstep/core/pose/model';
+import { INPUT_SIZE, JOINT_LANDMARKS } from '@glowstep/core/pose/model';
+import { narrowEncoder } from './narrowEncoder';
 import { TfliteFile, type Operator } from './TfliteFile';
 
-/** In the order of `ModelOutputs`. The segmentation mask and the world coordinates are left out. */
-const OUTPUT_NAMES = ['Identity', 'Identity_1', 'Identity_3'];
+const LANDMARKS_NAME = 'Identity';
+const PRESENCE_NAME = 'Identity_1';
 const HEATMAP_NAME = 'Identity_3';
 
-function findProducer(model: TfliteFile, tensorIndex: number): Operator {
-  const producer = model.getOperators().find(({ outputs }) => outputs.includes(tensorIndex));
-  if (!producer) throw new Error(`No operator produces tensor ${tensorIndex}.`);
-  return producer;
-}
-
-/** Removes every other output, and the operators that only those need. */
-function keepOutputs(model: TfliteFile, outputIndices: number[]): void {
+function findRequiredOperators(model: TfliteFile, outputIndices: number[]): Operator[] {
   const requiredTensors = new Set(outputIndices);
-  const requiredOperators: Operator[] = [];
-  for (const operator of model.getOperators().toReversed()) {
-    if (!operator.outputs.some((output) => requiredTensors.has(output))) continue;
-    requiredOperators.unshift(operator);
-    for (const input of operator.inputs) requiredTensors.add(input);
+  const operators = model.getOperators();
+  for (const { inputs, output } of operators.toReversed()) {
+    if (requiredTensors.has(output)) inputs.forEach((input) => requiredTensors.add(input));
   }
-  model.setOperators(requiredOperators);
-  model.setOutputs(outputIndices);
+  return operators.filter(({ output }) => requiredTensors.has(output));
 }
 
 /** Makes the convolution that produces `outputIndex` compute only `channels`. */
 function keepChannels(model: TfliteFile, outputIndex: number, channels: number[]): void {
-  const [, filterIndex, biasIndex] = findProducer(model, outputIndex).inputs;
+  const [, filterIndex, biasIndex] = model.findProducer(outputIndex).inputs;
   for (const parameterIndex of [filterIndex, biasIndex]) {
     // Parameters are stored as float16 behind a dequantise operator, with one row per output channel.
-    const [storedIndex] = findProducer(model, parameterIndex).inputs;
+    const [storedIndex] = model.findProducer(parameterIndex).inputs;
     const [channelCount, ...rowShape] = model.getShape(storedIndex);
     const data = model.getData(storedIndex);
     const rowBytes = data.length / channelCount;
@@ -41,14 +32,16 @@ function keepChannels(model: TfliteFile, outputIndex: number, channels: number[]
   model.setShape(outputIndex, model.getShape(outputIndex).with(-1, channels.length));
 }
 
-/** Returns a copy of a BlazePose landmark model that computes only `ModelOutputs`, with unchanged values. */
-export function prunePoseModel(publishedModel: Uint8Array): Uint8Array {
+/** Returns a copy of a BlazePose landmark model that computes only `ModelOutputs`. No weight is changed. */
+export function prunePoseModel(publishedModel: Uint8Array, inputWidth: number): Uint8Array {
   const bytes = new Uint8Array(publishedModel);
   const model = new TfliteFile(bytes);
-  keepOutputs(
-    model,
-    OUTPUT_NAMES.map((name) => model.findTensor(name)),
-  );
+  const outputs = [LANDMARKS_NAME, PRESENCE_NAME, HEATMAP_NAME].map((name) => model.findTensor(name));
+  const operators = findRequiredOperators(model, outputs);
+
+  const widthFraction = inputWidth / INPUT_SIZE;
   keepChannels(model, model.findTensor(HEATMAP_NAME), JOINT_LANDMARKS);
+  model.setOperators(widthFraction === 1 ? operators : narrowEncoder(model, operators, widthFraction));
+  model.setOutputs(outputs);
   return bytes;
 }

@@ -1,3 +1,4 @@
+import type { Point } from '../scoring/point';
 import { INPUT_SIZE } from './model';
 
 /** A square region in frame pixels. `angle` is its clockwise rotation, in radians. */
@@ -9,7 +10,7 @@ export interface Crop {
 }
 
 /** Converts a point from model input pixels to frame pixels. */
-export function toFramePoint(crop: Crop, inputX: number, inputY: number): { x: number; y: number } {
+export function toFramePoint(crop: Crop, inputX: number, inputY: number): Point {
   'worklet';
   const offsetX = (inputX / INPUT_SIZE - 0.5) * crop.size;
   const offsetY = (inputY / INPUT_SIZE - 0.5) * crop.size;

@@ -14,7 +14,7 @@ export function decodePose(
   'worklet';
   return JOINT_LANDMARKS.map((landmarkIndex, jointIndex) => {
     const offset = landmarkIndex * VALUES_PER_LANDMARK;
-    const refined = refineJoint(heatmap, jointIndex, landmarks[offset], landmarks[offset + 1]);
+    const refined = refineJoint(heatmap, jointIndex, { x: landmarks[offset], y: landmarks[offset + 1] });
     const point = toFramePoint(crop, refined.x, refined.y);
     const x = point.x / frameSize.width;
     const y = point.y / frameSize.height;

@@ -1,10 +1,14 @@
 /** The BlazePose landmark models, from fastest to most accurate. */
 export type ModelVariant = 'lite' | 'full' | 'heavy';
 
-/** The model's input is a square RGB image of this many pixels a side, as floats in 0–1. */
+/** A crop is scaled to a square of this many input pixels a side. */
 export const INPUT_SIZE = 256;
-export const INPUT_SHAPE = [1, INPUT_SIZE, INPUT_SIZE, 3];
-export const INPUT_LENGTH = INPUT_SIZE * INPUT_SIZE * 3;
+
+/**
+ * How many of the crop's central columns each model takes. The sides are nearly always background,
+ * and `full` leaves them out for speed at almost no cost in accuracy.
+ */
+export const INPUT_WIDTHS: Record<ModelVariant, number> = { lite: INPUT_SIZE, full: 192, heavy: INPUT_SIZE };
 
 const LANDMARK_COUNT = 39;
 /** x and y in input pixels, z, a visibility logit and a presence logit. */
@@ -23,6 +27,11 @@ export const OUTPUT_SHAPES = [
   [1, 1],
   [1, HEATMAP_SIZE, HEATMAP_SIZE, JOINT_LANDMARKS.length],
 ];
+
+/** RGB, as floats in 0–1. */
+export function getInputShape(variant: ModelVariant): number[] {
+  return [1, INPUT_SIZE, INPUT_WIDTHS[variant], 3];
+}
 
 export function getModelFileName(variant: ModelVariant): string {
   return `pose_${variant}.tflite`;

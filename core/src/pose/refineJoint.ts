@@ -1,21 +1,17 @@
+import type { Point } from '../scoring/point';
 import { JOINT_COUNT } from './joints';
 import { HEATMAP_SIZE, INPUT_SIZE } from './model';
 import { applySigmoid } from './sigmoid';
 
 const WINDOW_RADIUS = 3;
-const MIN_PEAK_PROBABILITY = 0.5;
+const MIN_PEAK_PROBABILITY = 0.2;
 const CELL_SIZE = INPUT_SIZE / HEATMAP_SIZE;
 
-/** Moves a joint, in input pixels, to the weighted centre of the heatmap around it if that has a clear peak. */
-export function refineJoint(
-  heatmap: Float32Array,
-  jointIndex: number,
-  x: number,
-  y: number,
-): { x: number; y: number } {
+/** The weighted centre of the heatmap's window around `point`, or `point` if the window has no peak. */
+function findWindowCenter(heatmap: Float32Array, jointIndex: number, point: Point): Point {
   'worklet';
-  const centerColumn = Math.floor(x / CELL_SIZE);
-  const centerRow = Math.floor(y / CELL_SIZE);
+  const centerColumn = Math.round(point.x / CELL_SIZE);
+  const centerRow = Math.round(point.y / CELL_SIZE);
   const lastColumn = Math.min(HEATMAP_SIZE - 1, centerColumn + WINDOW_RADIUS);
   const lastRow = Math.min(HEATMAP_SIZE - 1, centerRow + WINDOW_RADIUS);
   let peak = 0;
@@ -31,6 +27,13 @@ export function refineJoint(
       rowSum += row * weight;
     }
   }
-  if (peak < MIN_PEAK_PROBABILITY) return { x, y };
+  if (peak < MIN_PEAK_PROBABILITY) return point;
   return { x: (columnSum / weightSum) * CELL_SIZE, y: (rowSum / weightSum) * CELL_SIZE };
+}
+
+/** Moves a joint, in input pixels, onto the nearby peak of its heatmap. */
+export function refineJoint(heatmap: Float32Array, jointIndex: number, point: Point): Point {
+  'worklet';
+  // The first window may hold only one side of the peak.
+  return findWindowCenter(heatmap, jointIndex, findWindowCenter(heatmap, jointIndex, point));
 }

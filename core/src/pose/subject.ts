@@ -16,7 +16,7 @@ const MAX_ZOOM = 0.25;
 const MAX_ZOOM_PER_SECOND = 0.5;
 
 const MAX_DANCER_OFFSET_IN_WIDTHS = 0.2;
-const MIN_DANCER_CROP_IN_HEIGHTS = 0.55;
+const MIN_DANCER_CROP_IN_HEIGHTS = 0.45;
 
 function isSameBody(subject: Subject, crop: Crop, timeMs: number): boolean {
   'worklet';

@@ -2,7 +2,7 @@ import { getBodyCrop } from './bodyCrop';
 import { compareCrops, type Crop } from './crop';
 import { cropFrame } from './cropFrame';
 import { decodePose } from './decodePose';
-import { INPUT_LENGTH, type ModelOutputs } from './model';
+import { INPUT_SIZE, type ModelOutputs } from './model';
 import type { PixelFrame } from './pixelFrame';
 import { getSearchCrop } from './searchCrops';
 import { matchSubject, type Subject } from './subject';
@@ -41,9 +41,14 @@ const MAX_FITTED_SHIFT = 0.1;
 const MAX_FITTED_ZOOM = 0.2;
 const MAX_REFIT_COUNT = 2;
 
-export function createTracker(): Tracker {
+export function createTracker(inputWidth: number): Tracker {
   'worklet';
-  return { input: new Float32Array(INPUT_LENGTH), subject: null, searchIndex: 0, searchedAtMs: 0 };
+  return {
+    input: new Float32Array(INPUT_SIZE * inputWidth * 3),
+    subject: null,
+    searchIndex: 0,
+    searchedAtMs: 0,
+  };
 }
 
 /** Follow with `while (writeModelInput(...)) readModelOutputs(...)`. A tracked dancer takes one iteration. */

@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { compileFunction } from 'node:vm';
 import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
-import { getModelFileName, INPUT_SHAPE } from '@glowstep/core/pose/model';
+import { getModelFileName } from '@glowstep/core/pose/model';
 import { runCompiledModel } from '@glowstep/core/pose/runCompiledModel';
 import type { ModelRunner } from '@glowstep/core/pose/trackFrame';
 
@@ -42,7 +42,8 @@ async function startLiteRt(): Promise<void> {
 export async function loadPoseModel(modelPath: string): Promise<ModelRunner> {
   await (getGlobalLiteRtPromise() ?? startLiteRt());
   const model = await loadAndCompile(await readFile(modelPath), { accelerator: 'wasm' });
-  return (input) => runCompiledModel((tensor) => model.run(tensor), new Tensor(input, INPUT_SHAPE));
+  const [{ shape }] = model.getInputDetails();
+  return (input) => runCompiledModel((tensor) => model.run(tensor), new Tensor(input, shape));
 }
 
 /** The heavy model, loaded once per process. A failed load is repeated by the next call. */

@@ -1,4 +1,5 @@
 import { JOINT_NAMES } from '@glowstep/core/pose/joints';
+import { INPUT_WIDTHS } from '@glowstep/core/pose/model';
 import { SEARCH_CROP_COUNT } from '@glowstep/core/pose/searchCrops';
 import { createTracker } from '@glowstep/core/pose/tracker';
 import { trackFrame } from '@glowstep/core/pose/trackFrame';
@@ -52,7 +53,7 @@ export async function trackVideo(
   const frameCount = Math.ceil((video.durationMs * fps) / 1000);
   const timeoutMs = BASE_TIMEOUT_MS + frameCount * TIMEOUT_PER_FRAME_MS;
 
-  const tracker = createTracker();
+  const tracker = createTracker(INPUT_WIDTHS.heavy);
   const frames: PoseFrame[] = [];
   // Every search crop is tried on the first frame and right after a loss; an empty scene gets one per frame.
   let maxSearchCount = SEARCH_CROP_COUNT;

@@ -1,14 +1,14 @@
 import { loadAndCompile, loadLiteRt, supportsFeature, Tensor } from '@litertjs/core';
-import { getModelFileName, INPUT_SHAPE } from '@glowstep/core/pose/model';
+import { getInputShape, getModelFileName, INPUT_WIDTHS } from '@glowstep/core/pose/model';
 import { createRgbaFrame, type PixelFrame } from '@glowstep/core/pose/pixelFrame';
 import { runCompiledModel } from '@glowstep/core/pose/runCompiledModel';
-import { createTracker } from '@glowstep/core/pose/tracker';
+import { createTracker, type Tracker } from '@glowstep/core/pose/tracker';
 import { trackFrame, type ModelRunner } from '@glowstep/core/pose/trackFrame';
 import type { LoadRequest, TrackRequest, TrackResult, WorkerRequest } from './workerMessages';
 
-const tracker = createTracker();
 const context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true });
 let runModel: ModelRunner;
+let tracker: Tracker;
 
 async function loadModel({ runtimeUrl, variant, threadCount }: LoadRequest): Promise<void> {
   const threads = threadCount > 1 && crossOriginIsolated && (await supportsFeature('relaxedSimd'));
@@ -29,7 +29,9 @@ async function loadModel({ runtimeUrl, variant, threadCount }: LoadRequest): Pro
     accelerator: 'wasm',
     cpuOptions: { numThreads: threads ? threadCount : 1 },
   });
-  runModel = (input) => runCompiledModel((tensor) => model.run(tensor), new Tensor(input, INPUT_SHAPE));
+  runModel = (input) =>
+    runCompiledModel((tensor) => model.run(tensor), new Tensor(input, getInputShape(variant)));
+  tracker = createTracker(INPUT_WIDTHS[variant]);
   // The first run allocates memory and is several times slower, so it happens before the camera opens.
   await runModel(tracker.input);
 }

@@ -22,8 +22,9 @@ export function createFrameProcessor(
   platform: string,
   onResult: (result: FrameResult) => void,
 ): (frame: Frame) => void {
+  const inputWidth = model.inputs[0].shape[2];
   // The camera's runtime gets one copy of this with the worklet, and keeps it from frame to frame.
-  const state = { tracker: createTracker(), clock: createCaptureClock(platform) };
+  const state = { tracker: createTracker(inputWidth), clock: createCaptureClock(platform) };
 
   return (frame) => {
     'worklet';
