@@ -11,6 +11,7 @@ import { scheduleExpiredRowDeletion } from './jobs/deleteExpiredRows';
 import { startJobQueue } from './jobs/jobQueue';
 import { scheduleAcknowledgementRetries } from './jobs/retryAcknowledgements';
 import { startRevocationWorker } from './jobs/revokeRefreshTokens';
+import { createReadPool } from './queries/readPool';
 import { startHttpServer } from './startHttpServer';
 
 export interface RunningServer {
@@ -37,7 +38,8 @@ export async function startServer(
   await prepareMediaDirectory(settings.mediaDirectory);
   const sequelize = await openDatabase(settings.databaseUrl);
   const jobQueue = await startJobQueue(settings.databaseUrl, adapters.logger);
-  const context: ServerContext = { ...adapters, settings, sequelize, jobQueue };
+  const readPool = createReadPool(settings.databaseUrl, adapters.logger);
+  const context: ServerContext = { ...adapters, settings, sequelize, readPool, jobQueue };
   await scheduleExpiredRowDeletion(context);
   await scheduleAcknowledgementRetries(context);
   await startRevocationWorker(context);
@@ -49,7 +51,7 @@ export async function startServer(
   async function stop(): Promise<void> {
     await listener.stop();
     await jobQueue.stop({ graceful: false });
-    await sequelize.close();
+    await Promise.all([sequelize.close(), readPool.end()]);
     adapters.logger.info('Server stopped');
   }
 

@@ -5,7 +5,7 @@ import { createLogger } from '../src/config/logger';
 import { insertRoutine } from './support/catalogue';
 import { startDatabaseProxy } from './support/databaseProxy';
 import { buildSession } from './support/practice';
-import { sendInParallel } from './support/responses';
+import { countStatuses, sendInParallel } from './support/responses';
 import { startTestServer, type TestServer } from './support/testServer';
 
 const UNAVAILABLE = { error: { code: 'unavailable', message: 'The database is unavailable.' } };
@@ -90,14 +90,19 @@ test.each([
 );
 
 test('a database that stops answering gives a 503, and the dead connections are replaced', async () => {
-  await sendInParallel(10, () => api.get('/profile').expect(200));
-  proxy.stall();
+  const sendReadsAndWrites = () =>
+    sendInParallel(24, (index) =>
+      index % 2
+        ? api.get('/profile')
+        : server.anonymous.post('/auth/codes').send({ email: 'mia@glowstep.test' }),
+    );
+  await sendReadsAndWrites();
 
-  await sendInParallel(12, () =>
-    server.anonymous.post('/auth/codes').send({ email: 'mia@glowstep.test' }).expect(503, UNAVAILABLE),
-  );
+  proxy.stall();
+  expect(countStatuses(await sendReadsAndWrites())).toEqual({ 503: 24 });
 
   await proxy.restore();
-  await waitUntilHealthy();
-  await sendInParallel(10, () => api.get('/profile').expect(200));
+  await expect
+    .poll(async () => countStatuses(await sendReadsAndWrites()), { timeout: 30_000 })
+    .toEqual({ 200: 12, 204: 12 });
 });

@@ -1,23 +1,26 @@
 import { ConfigurationError, loadEnvironmentFile } from '../config/environment';
+import { serializeError } from '../config/logger';
 import { isDatabaseOutage } from '../queries/databaseOutage';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
+/** Node would print every property of the error, SQL parameters included. */
+function exitWithError(error: unknown): never {
+  console.error(error instanceof ConfigurationError ? error.message : serializeError(error));
+  process.exit(1);
+}
+
 /** pg-boss does not await the query that records a job's outcome. Such a job expires and is retried. */
 function ignoreDatabaseOutage(reason: unknown): void {
-  if (!isDatabaseOutage(reason)) throw reason;
+  if (!isDatabaseOutage(reason)) exitWithError(reason);
 }
 
 /** Runs a command's main function with `.env` loaded, and exits with status 1 if it fails. */
 export async function runCommand(main: () => Promise<void>): Promise<void> {
   loadEnvironmentFile();
   process.on('unhandledRejection', ignoreDatabaseOutage);
-  try {
-    await main();
-  } catch (error) {
-    console.error(error instanceof ConfigurationError ? error.message : error);
-    process.exit(1);
-  }
+  process.on('uncaughtException', exitWithError);
+  await main().catch(exitWithError);
 }
 
 /**

@@ -1,9 +1,9 @@
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 const REDACTED = '[redacted]';
 
 /** Matches a word that holds an e-mail address or URL credentials, a URL query, a token or a sign-in code. */
-const SENSITIVE_WORD = /@|%40|\?.|[\w-]{40}|\b\d{6}\b/;
+const SENSITIVE_WORD = /\w@|@[\w-]+\.|%40|\?.|[\w-]{40}|\b\d{6}\b/;
 
 /** The SQLSTATE class whose messages quote the offending parameter. */
 const DATA_EXCEPTION = /^22\w{3}$/;
@@ -26,7 +26,7 @@ function redactText(text: string): string {
 }
 
 /** Copies known properties only: libraries attach SQL parameters, recipients and whole requests to errors. */
-function serializeError(error: unknown, depth = 0): LoggedError {
+export function serializeError(error: unknown, depth = 0): LoggedError {
   const { name, message = String(error), stack, cause, parent, code = parent?.code }: ErrorLike = error ?? {};
   return {
     type: name,
@@ -40,7 +40,12 @@ function serializeError(error: unknown, depth = 0): LoggedError {
   };
 }
 
+/** Batching saves a system call per request. pino flushes the remainder when the process exits. */
+function createBufferedOutput(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 200 });
+}
+
 /** Writes JSON lines, to standard output by default. Log errors under the key `err`, which is redacted. */
-export function createLogger(level: LevelWithSilent = 'info', destination?: DestinationStream): Logger {
+export function createLogger(level: LevelWithSilent = 'info', destination = createBufferedOutput()): Logger {
   return pino({ level, serializers: { err: (error) => serializeError(error) } }, destination);
 }

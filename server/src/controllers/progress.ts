@@ -1,8 +1,17 @@
-import { QueryTypes } from 'sequelize';
 import { STAGES } from '@glowstep/core/contract/enums';
 import type { ChapterProgress, ProgressUpload } from '@glowstep/core/contract/progress';
 import type { ServerContext } from '../context';
+import { createJsonQuery, formatTimestampSql, joinJsonArray, type Json } from '../queries/jsonQuery';
 import { assertChapterWasPublished } from '../queries/publishedChapters';
+
+// A subquery is an index lookup per row. For a join the planner may hash every chapter of the catalogue.
+const selectProgress = createJsonQuery<ChapterProgress>(
+  'progress',
+  `SELECT chapter_id AS "chapterId", (SELECT routine_id FROM chapters WHERE id = chapter_id) AS "routineId",
+          stage, best_score AS "bestScore", highest_tempo AS "highestTempo",
+          ${formatTimestampSql('updated_at')} AS "updatedAt"
+   FROM chapter_progress WHERE user_id = $1`,
+);
 
 /** Merges by maximum. `updatedAt` is capped at the server's time, in case the device's clock is ahead. */
 export async function saveProgress(
@@ -24,13 +33,9 @@ export async function saveProgress(
   );
 }
 
-export async function listProgress({ sequelize }: ServerContext, userId: string): Promise<ChapterProgress[]> {
-  const rows = await sequelize.query<Omit<ChapterProgress, 'updatedAt'> & { updatedAt: Date }>(
-    `SELECT chapter_id AS "chapterId", routine_id AS "routineId", stage, best_score AS "bestScore",
-            highest_tempo AS "highestTempo", chapter_progress.updated_at AS "updatedAt"
-     FROM chapter_progress JOIN chapters ON chapters.id = chapter_id
-     WHERE user_id = $1`,
-    { bind: [userId], type: QueryTypes.SELECT },
-  );
-  return rows.map((row) => ({ ...row, updatedAt: row.updatedAt.toISOString() }));
+export async function listProgress(
+  { readPool }: ServerContext,
+  userId: string,
+): Promise<Json<ChapterProgress[]>> {
+  return joinJsonArray(await selectProgress(readPool, [userId]));
 }

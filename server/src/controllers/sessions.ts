@@ -1,4 +1,4 @@
-import { Op, QueryTypes } from 'sequelize';
+import { Op } from 'sequelize';
 import type { Page } from '@glowstep/core/contract/paging';
 import {
   HISTORY_PAGE_SIZE,
@@ -8,8 +8,9 @@ import {
 import type { ServerContext } from '../context';
 import { Session } from '../models/Session';
 import type { UserRecord } from '../models/User';
+import { createJsonQuery, formatTimestampSql, type Json } from '../queries/jsonQuery';
+import { createJsonPage, decodeCursor } from '../queries/keysetPaging';
 import { assertChapterWasPublished } from '../queries/publishedChapters';
-import { createPage, decodeCursor } from '../queries/keysetPaging';
 
 const TOMBSTONE = {
   chapterId: null,
@@ -21,6 +22,21 @@ const TOMBSTONE = {
   startedAt: null,
   tips: null,
 };
+
+// LIMIT 1 keeps the join an index lookup per session. Otherwise the planner may hash the whole catalogue.
+const selectHistoryPage = createJsonQuery<SessionResponse>(
+  'historyPage',
+  `SELECT id, chapter_id AS "chapterId", mode, tempo, duration_sec AS "durationSec", score, tips,
+          calories_kcal AS "caloriesKcal", ${formatTimestampSql('started_at')} AS "startedAt", titles.*
+   FROM (
+     SELECT * FROM sessions WHERE user_id = $1 AND started_at IS NOT NULL AND (started_at, id) < ($2, $3)
+     ORDER BY started_at DESC, id DESC LIMIT ${HISTORY_PAGE_SIZE + 1}
+   ) page, LATERAL (
+     SELECT routine_id AS "routineId", routines.title AS "routineTitle", chapters.title AS "chapterTitle"
+     FROM chapters JOIN routines ON routines.id = routine_id WHERE chapters.id = chapter_id LIMIT 1
+   ) titles
+   ORDER BY started_at DESC, id DESC`,
+);
 
 /** Merges by maximum, so repeated and reordered posts converge. A tombstone is never overwritten. */
 export async function saveSession(
@@ -46,24 +62,12 @@ export async function saveSession(
 }
 
 export async function listSessions(
-  { sequelize }: ServerContext,
+  { readPool }: ServerContext,
   userId: string,
   cursor?: string,
-): Promise<Page<SessionResponse>> {
-  const rows = await sequelize.query<Omit<SessionResponse, 'startedAt'> & { startedAt: Date }>(
-    `SELECT sessions.id, chapter_id AS "chapterId", mode, tempo, duration_sec AS "durationSec", score,
-            calories_kcal AS "caloriesKcal", started_at AS "startedAt", tips,
-            routine_id AS "routineId", routines.title AS "routineTitle", chapters.title AS "chapterTitle"
-     FROM sessions
-     JOIN chapters ON chapters.id = chapter_id
-     JOIN routines ON routines.id = routine_id
-     WHERE user_id = $1 AND started_at IS NOT NULL AND (started_at, sessions.id) < ($2, $3)
-     ORDER BY started_at DESC, sessions.id DESC
-     LIMIT $4`,
-    { bind: [userId, ...decodeCursor(cursor), HISTORY_PAGE_SIZE + 1], type: QueryTypes.SELECT },
-  );
-  const items = rows.map((row) => ({ ...row, startedAt: row.startedAt.toISOString() }));
-  return createPage(items, HISTORY_PAGE_SIZE, ({ startedAt, id }) => [startedAt, id]);
+): Promise<Json<Page<SessionResponse>>> {
+  const rows = await selectHistoryPage(readPool, [userId, ...decodeCursor(cursor)]);
+  return createJsonPage(rows, HISTORY_PAGE_SIZE, ({ startedAt, id }) => [startedAt, id]);
 }
 
 /** Also leaves a tombstone for an id that has not arrived yet, because its post may still be in flight. */

@@ -1,11 +1,22 @@
-import { QueryTypes } from 'sequelize';
 import type { SignInResult } from '@glowstep/core/contract/auth';
 import { TOKEN_IDLE_LIFETIME_DAYS } from '../config/limits';
 import type { ServerContext } from '../context';
 import { AuthToken } from '../models/AuthToken';
-import { User, type UserRecord } from '../models/User';
+import type { UserRecord } from '../models/User';
+import { createJsonQuery, parseJson } from '../queries/jsonQuery';
 import { generateToken, hashToken } from '../security/hashing';
 import { serializeUser } from './profile';
+
+const selectTokenUser = createJsonQuery<
+  Omit<UserRecord, 'createdAt'> & { createdAt: string; isRenewalDue: boolean }
+>(
+  'tokenUser',
+  `SELECT id, email, display_name AS "displayName", level, favourite_styles AS "favouriteStyles",
+          weight_kg AS "weightKg", save_history AS "saveHistory", is_editor AS "isEditor",
+          created_at AS "createdAt", last_used_at < now() - interval '1 day' AS "isRenewalDue"
+   FROM auth_tokens JOIN users ON users.id = user_id
+   WHERE token_hash = $1 AND last_used_at > now() - interval '${TOKEN_IDLE_LIFETIME_DAYS} days'`,
+);
 
 export async function issueToken(user: UserRecord): Promise<SignInResult> {
   const token = generateToken();
@@ -18,24 +29,14 @@ export async function revokeToken(token: string): Promise<void> {
 }
 
 export async function findUserByToken(
-  { sequelize }: ServerContext,
+  { readPool }: ServerContext,
   token: string,
 ): Promise<UserRecord | null> {
   const tokenHash = hashToken(token);
-  const row = (await sequelize.query(
-    `SELECT users.*, last_used_at < now() - interval '1 day' AS "isRenewalDue"
-     FROM auth_tokens JOIN users ON users.id = user_id
-     WHERE token_hash = $1 AND last_used_at > now() - make_interval(days => $2)`,
-    {
-      bind: [tokenHash, TOKEN_IDLE_LIFETIME_DAYS],
-      type: QueryTypes.SELECT,
-      model: User,
-      mapToModel: true,
-      raw: true,
-      plain: true,
-    },
-  )) as (UserRecord & { isRenewalDue: boolean }) | null;
+  const [row] = await selectTokenUser(readPool, [tokenHash]);
+  if (!row) return null;
+  const user = parseJson(row);
   // Renewing once a day keeps a write off almost every request.
-  if (row?.isRenewalDue) await AuthToken.update({ lastUsedAt: new Date() }, { where: { tokenHash } });
-  return row;
+  if (user.isRenewalDue) await AuthToken.update({ lastUsedAt: new Date() }, { where: { tokenHash } });
+  return { ...user, createdAt: new Date(user.createdAt) };
 }

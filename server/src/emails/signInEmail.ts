@@ -22,7 +22,7 @@ const TEXTS: Record<Language, EmailText> = {
     instruction: 'Gib diesen Code in Glowstep ein, um dich anzumelden:',
     validity: `Er gilt einmal, für die nächsten ${SIGN_IN_CODE_LIFETIME_MINUTES} Minuten. Behalte ihn für dich.`,
     disclaimer: 'Du hast keinen Code angefordert? Dann kannst du diese E-Mail ignorieren.',
-    tagline: 'Zuschauen. Mitmachen. Tanzen.',
+    tagline: 'Ansehen. Mitmachen. Tanzen.',
   },
 };
 

@@ -2,6 +2,8 @@ import { API_BASE_PATH } from '@glowstep/core/contract/media';
 import type { ServerSettings } from '../config/settings';
 import { computeHmac, isEqualInConstantTime } from '../security/hashing';
 
+export const PUBLISHED_COVER_PATH = `${API_BASE_PATH}/covers`;
+
 const NO_EXPIRY = 0;
 
 function signMedia(secret: string, mediaId: string, expiresAtSec: number): string {
@@ -17,7 +19,7 @@ export function createExpiringMediaUrl({ secret, limits }: ServerSettings, media
   return formatMediaUrl(secret, mediaId, Math.ceil(Date.now() / 1000) + limits.mediaUrlLifetimeSec);
 }
 
-/** Covers are shown for locked routines too, so their URLs are stable and cacheable. */
+/** A URL that does not expire and, unlike `PUBLISHED_COVER_PATH`, also serves the cover of a draft. */
 export function createCoverUrl({ secret }: ServerSettings, mediaId: string): string {
   return formatMediaUrl(secret, mediaId, NO_EXPIRY);
 }

@@ -1,7 +1,10 @@
 import { ConnectionError, DatabaseError } from 'sequelize';
 
-/** Connection lost (08), transaction rolled back (40), out of resources (53), shutdown (57), read-only. */
-const TRANSIENT_SQLSTATE = /^((08|40|53|57)\w{3}|25006)$/;
+/**
+ * Connection lost (08), login refused (28), database missing (3D), transaction rolled back (40),
+ * out of resources (53), shutting down or starting up (57), and read-only after a failover (25006).
+ */
+const TRANSIENT_SQLSTATE = /^((08|28|3D|40|53|57)\w{3}|25006)$/;
 
 const NETWORK_ERROR_CODE =
   /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;

@@ -1,6 +1,7 @@
 import { idField, timestampField } from '@glowstep/core/contract/fields';
 import type { Page } from '@glowstep/core/contract/paging';
 import { HttpError } from '../HttpError';
+import { joinJsonArray, parseJson, type Json } from './jsonQuery';
 
 /** The sort key of a list that is ordered by timestamp and id, both descending. */
 type PageKey = [timestamp: string, id: string];
@@ -27,4 +28,14 @@ export function createPage<Item>(
     items: rows.slice(0, pageSize),
     nextCursor: rows.length > pageSize ? getKey(rows[pageSize - 1]).join('_') : null,
   };
+}
+
+/** `createPage` for rows that are serialised already. */
+export function createJsonPage<Item>(
+  rows: Json<Item>[],
+  pageSize: number,
+  getKey: (item: Item) => PageKey,
+): Json<Page<Item>> {
+  const { items, nextCursor } = createPage(rows, pageSize, (row) => getKey(parseJson(row)));
+  return `{"items":${joinJsonArray(items)},"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');
@@ -6,7 +6,7 @@ export function generateToken(): string {
 
 /** For high-entropy values only. Use `computeHmac` for a value that could be enumerated. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 /** `purpose` separates the uses of the one server secret. */

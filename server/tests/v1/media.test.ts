@@ -86,10 +86,22 @@ test.each([
   await getMedia(chapter.videoUrl).expect(expectedStatus);
 });
 
-test('a cover URL does not expire', async () => {
-  vi.setSystemTime('2099-01-01');
+test('the cover of a published routine needs no signature, and any cache may keep it', async () => {
+  await getMedia(routine.coverUrl)
+    .expect('Content-Type', 'image/jpeg')
+    .expect('Cache-Control', /^public/)
+    .expect(200);
+});
 
-  await getMedia(routine.coverUrl).expect('Content-Type', 'image/jpeg').expect(200);
+test('the cover route serves no video', async () => {
+  await server.anonymous.get(`/covers/${getMediaId(chapter.videoUrl)}`).expect(404);
+});
+
+test('the cover route does not serve the cover of a draft', async () => {
+  const { coverMediaId } = (await insertRoutine({ status: 'draft' })).routine;
+  await writeMedia(coverMediaId, randomBytes(100));
+
+  await server.anonymous.get(`/covers/${coverMediaId}`).expect(404);
 });
 
 test.each([

@@ -9,7 +9,7 @@ export function createProgressRouter(context: ServerContext): Router {
   const router = Router();
 
   router.get('/progress', async (_request, response) => {
-    response.json(await listProgress(context, getCurrentUser(response).id));
+    response.type('json').end(await listProgress(context, getCurrentUser(response).id));
   });
 
   router.post('/progress', async (request, response) => {

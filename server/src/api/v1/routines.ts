@@ -11,8 +11,9 @@ export function createRoutinesRouter(context: ServerContext): Router {
 
   router.get('/routines', async (request, response) => {
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    // The catalogue holds nothing personal, so a client may keep a page and revalidate it.
-    response.set('Cache-Control', 'private, no-cache').json(await listRoutines(context, cursor));
+    const page = await listRoutines(context, cursor);
+    // The catalogue holds nothing personal, so a client may keep a page and revalidate it by its ETag.
+    response.set('Cache-Control', 'private, no-cache').type('json').send(page);
   });
 
   router.get('/routines/:routineId', async (request, response) => {

@@ -12,7 +12,7 @@ export function createSessionsRouter(context: ServerContext): Router {
 
   router.get('/sessions', async (request, response) => {
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    response.json(await listSessions(context, getCurrentUser(response).id, cursor));
+    response.type('json').end(await listSessions(context, getCurrentUser(response).id, cursor));
   });
 
   router.post('/sessions', async (request, response) => {
