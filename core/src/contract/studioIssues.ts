@@ -22,6 +22,8 @@ export type ChapterBlocker =
   | { code: 'missingVideo' | 'missingPoseTrack' | 'processing' | 'processingFailed' }
   /** The video supplies only `availableMs` of the chapter's `requiredMs`. */
   | { code: 'videoEndsEarly'; availableMs: number; requiredMs: number }
+  /** The uploaded track runs on after its video has ended, so it was made from another video. */
+  | { code: 'poseTrackTooLong' }
   | TrackDefect;
 
 /** A reason why a routine cannot be published. `chapter` is null when it concerns the whole routine. */

@@ -50,7 +50,7 @@ function findWarnings(track: PoseTrack, durationMs: number): TrackingWarning[] {
     const code = classifyPose(pts, track);
     if (!code) return;
     const endMs = Math.min(track.frames[index + 1]?.tMs ?? durationMs, tMs + MAX_FRAME_GAP_MS);
-    const previous = warnings.findLast((warning) => warning.code === code);
+    const previous = warnings.filter((warning) => warning.code === code).at(-1);
     if (previous && tMs - previous.endMs < MIN_WARNING_MS) previous.endMs = endMs;
     else warnings.push({ code, startMs: tMs, endMs });
   });

@@ -27,7 +27,9 @@ export function forkWorker({ databaseUrl, mediaDirectory }: StorageSettings): Wo
       execArgv: ['--import', 'tsx'],
       env: { ...process.env, DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },
     });
-    child.once('exit', () => {
+    // A failed fork emits `error` and then `close`; without a listener it would end the API too.
+    child.on('error', (error) => console.error(`The worker process failed: ${error.message}`));
+    child.once('close', () => {
       child = undefined;
       if (isStopping) return;
       const wasStable = performance.now() - startedAtMs > MAX_RESTART_DELAY_MS;

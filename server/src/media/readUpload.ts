@@ -3,6 +3,11 @@ import { MAX_UPLOAD_BYTES, type UploadKind } from '@glowstep/core/studio/limits'
 import { HttpError } from '../HttpError';
 import { createRefusal } from '../studio/refusal';
 
+/** An editor may cancel after the last byte was sent, while the file is still being checked. */
+export function assertNotCancelled(request: IncomingMessage): void {
+  if (request.socket.destroyed) throw new HttpError(400, 'invalidRequest', 'The upload was cancelled.');
+}
+
 /** Yields the request body with backpressure. A declared length past the limit is refused before any is read. */
 export async function* readUpload(request: IncomingMessage, kind: UploadKind): AsyncGenerator<Buffer> {
   const maxBytes = MAX_UPLOAD_BYTES[kind];
@@ -19,7 +24,8 @@ export async function* readUpload(request: IncomingMessage, kind: UploadKind): A
       yield chunk;
     }
   } catch (error) {
-    throw request.readableAborted ? new HttpError(400, 'invalidRequest', 'The upload was aborted.') : error;
+    assertNotCancelled(request);
+    throw error;
   } finally {
     // Browsers read a response only after sending the whole body, so the rest of a refused one is discarded.
     request.resume();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { parsePoseTrackFile } from '@glowstep/core/pose/poseTrackFile';
+import { parsePoseTrackFile, type PoseTrackFile } from '@glowstep/core/pose/poseTrackFile';
 import type { PoseTrack, Size } from '@glowstep/core/pose/types';
 import { concatenateRanges, getLengthMs, getTotalLengthMs } from '@glowstep/core/studio/chapterTimes';
 import { joinTracks } from '@glowstep/core/studio/joinTracks';
@@ -83,7 +83,8 @@ async function renderVideo(
   const hasAudio = segments.some((segment) => segment.video.hasAudio);
   const args = [
     ...segments.flatMap((segment) => [
-      ...['-ss', `${getSeekMs(segment)}ms`, '-to', `${segment.endMs + 1000}ms`],
+      // All inputs are open at once, and each decoder thread holds frames of its own.
+      ...['-threads', '1', '-ss', `${getSeekMs(segment)}ms`, '-to', `${segment.endMs + 1000}ms`],
       ...getInputArguments(path.join(mediaDirectory, segment.video.mediaId)),
     ]),
     ...getConcatArguments(
@@ -101,16 +102,21 @@ async function renderTrack(
   segments: Segment[],
   { fps, ranges }: OutputFormat,
 ): Promise<PoseTrack> {
-  const placements = segments.map(async ({ startMs, video, track }, index) => {
-    const file = parsePoseTrackFile(await readFile(path.join(mediaDirectory, track.mediaId), 'utf8'));
+  const fileByMediaId: Record<string, PoseTrackFile> = {};
+  for (const { track } of segments) {
+    fileByMediaId[track.mediaId] ??= parsePoseTrackFile(
+      await readFile(path.join(mediaDirectory, track.mediaId), 'utf8'),
+    );
+  }
+  const placements = segments.map(({ startMs, video, track }, index) => {
     const trackStartMs = snapToFrame(startMs, video.fps) - snapToFrame(track.offsetMs, video.fps);
     return {
       ...ranges[index],
-      track: { width: video.width, height: video.height, ...file },
+      track: { width: video.width, height: video.height, ...fileByMediaId[track.mediaId] },
       shiftMs: snapToFrame(ranges[index].startMs, fps) - trackStartMs,
     };
   });
-  return joinTracks(await Promise.all(placements));
+  return joinTracks(placements);
 }
 
 /** Cuts one segment, or joins several. Pictures of another shape than the first are letterboxed. */

@@ -15,6 +15,8 @@ export interface MediaPlan {
   blockers: ChapterBlocker[];
 }
 
+/** Between a video and a track that was made from it. */
+const MAX_LENGTH_DIFFERENCE_MS = 1000;
 const EMPTY_PLAN: MediaPlan = { segments: [], rendition: null, task: null, blockers: [] };
 
 function planConverting(
@@ -41,6 +43,17 @@ function planRendition(draft: Draft, segments: Segment[], chapterId: string | nu
   };
 }
 
+/**
+ * Where an uploaded track starts in its video: at the chapter's start, or at 0 if it tracks the whole video.
+ * Null when it fits neither way.
+ */
+function findTrackOffset(track: { offsetMs: number; durationMs: number }, videoMs: number): number | null {
+  const overrunMs = track.offsetMs + track.durationMs - videoMs;
+  const isWholeVideo = Math.abs(track.durationMs - videoMs) <= MAX_LENGTH_DIFFERENCE_MS;
+  if (isWholeVideo && overrunMs > LENGTH_TOLERANCE_MS) return 0;
+  return overrunMs <= MAX_LENGTH_DIFFERENCE_MS ? track.offsetMs : null;
+}
+
 function planCut(draft: Draft, chapter: DraftChapter): MediaPlan {
   const { slot, startMs } = getChapterSource(draft, chapter);
   if (!slot.video) {
@@ -56,13 +69,17 @@ function planCut(draft: Draft, chapter: DraftChapter): MediaPlan {
     return { ...EMPTY_PLAN, blockers: [{ code: 'videoEndsEarly', availableMs, requiredMs }] };
   }
 
-  const trackMediaId = chapter.uploadedTrack?.mediaId ?? poseTrackMediaId;
+  const { uploadedTrack } = chapter;
+  const trackMediaId = uploadedTrack?.mediaId ?? poseTrackMediaId;
   if (!trackMediaId) return { ...EMPTY_PLAN, task: planTracking(slot, slot === chapter ? chapter.id : null) };
+  const offsetMs = uploadedTrack ? findTrackOffset(uploadedTrack, durationMs) : 0;
+  if (offsetMs === null) return { ...EMPTY_PLAN, blockers: [{ code: 'poseTrackTooLong' }] };
+
   const segment: Segment = {
     startMs,
     endMs: startMs + requiredMs,
     video: { mediaId, width, height, durationMs, fps, hasAudio },
-    track: { mediaId: trackMediaId, offsetMs: chapter.uploadedTrack?.offsetMs ?? 0 },
+    track: { mediaId: trackMediaId, offsetMs },
   };
   return planRendition(draft, [segment], chapter.id);
 }

@@ -37,7 +37,7 @@ export interface DraftChapter extends TimeRange, VideoSlot {
   id: string;
   title: string;
   correctedBeatGrid: (VideoBinding & BeatGrid) | null;
-  uploadedTrack: (VideoBinding & { mediaId: string }) | null;
+  uploadedTrack: (VideoBinding & { mediaId: string; durationMs: number }) | null;
 }
 
 /** An interval of a video, with the pose track for it. */

@@ -3,7 +3,7 @@ import { syncMediaJobs, type JobContext } from '../../jobs/studio/mediaJobs';
 import { createNotFoundError } from '../../HttpError';
 import { Routine } from '../../models/Routine';
 import { RoutineDraft } from '../../models/RoutineDraft';
-import { getLatestUploadId, updateVideoBindings } from '../../studio/draft';
+import { getChapterSource, getLatestUploadId, updateVideoBindings } from '../../studio/draft';
 import { planDraft } from '../../studio/planDraft';
 import { createRefusal } from '../../studio/refusal';
 import type { Draft } from '../../studio/types';
@@ -35,8 +35,9 @@ function describeParts({ routine, draft }: LockedRoutine): Map<string, string> {
     beatGrid: draft.video?.beatGrid ?? null,
   };
   draft.chapters.forEach((chapter, index) => {
+    const { slot } = getChapterSource(draft, chapter);
     parts[`${chapter.id}/form`] = [chapter.title, chapter.startMs, chapter.endMs];
-    parts[`${chapter.id}/beatGrid`] = chapter.correctedBeatGrid;
+    parts[`${chapter.id}/beatGrid`] = [chapter.correctedBeatGrid, slot.video?.beatGrid];
     parts[`${chapter.id}/order`] = index;
     parts[`${chapter.id}/video`] = getLatestUploadId(chapter);
     parts[`${chapter.id}/track`] = chapter.uploadedTrack?.mediaId ?? null;

@@ -3,19 +3,18 @@ import { writeFile } from 'node:fs/promises';
 import { buffer, text } from 'node:stream/consumers';
 import type { StudioRoutine } from '@glowstep/core/contract/studioResponses';
 import { parsePoseTrackFile, PoseTrackError, type PoseTrackFile } from '@glowstep/core/pose/poseTrackFile';
-import { getLengthMs } from '@glowstep/core/studio/chapterTimes';
 import { LENGTH_TOLERANCE_MS } from '@glowstep/core/studio/limits';
 import type { ServerContext } from '../../context';
 import { createNotFoundError, HttpError } from '../../HttpError';
 import { assertFfmpegAvailable, assertUsableVideo } from '../../media/checkVideo';
 import { convertCover } from '../../media/convertCover';
 import { createMedia, deleteMedia, writeMedia } from '../../media/mediaFiles';
-import { readUpload } from '../../media/readUpload';
+import { assertNotCancelled, readUpload } from '../../media/readUpload';
 import { saveFrame } from '../../media/videoImages';
 import { RoutineDraft } from '../../models/RoutineDraft';
-import { createVideoBinding, getChapter, getLatestUploadId, getSlot } from '../../studio/draft';
+import { createVideoBinding, getChapter, getSlot } from '../../studio/draft';
 import { createRefusal } from '../../studio/refusal';
-import type { Draft, DraftChapter } from '../../studio/types';
+import type { Draft } from '../../studio/types';
 import type { EditTarget, RoutineChange } from './changeRoutine';
 import { editRoutine } from './editRoutine';
 
@@ -57,6 +56,7 @@ export async function uploadCover(
   request: IncomingMessage,
 ): Promise<StudioRoutine> {
   const cover = await convertCover(await buffer(readUpload(request, 'cover')));
+  assertNotCancelled(request);
   return attachCover(context, target, await writeMedia(context.settings.mediaDirectory, 'jpg', cover));
 }
 
@@ -96,6 +96,7 @@ export async function uploadVideo(
     await assertUsableVideo(filePath);
   });
   return attachMedia(context, target, uploadId, ({ draft }) => {
+    assertNotCancelled(request);
     getSlot(draft, chapterId).pendingUploadId = uploadId;
   });
 }
@@ -110,13 +111,6 @@ function parseUploadedTrack(content: string): PoseTrackFile {
   }
 }
 
-/** Whether a track for a chapter that is cut from the routine video is nearer to that video's length than to its own. */
-function isTrackOfRoutineVideo({ video }: Draft, chapter: DraftChapter, { frames }: PoseTrackFile): boolean {
-  if (!video || getLatestUploadId(chapter)) return false;
-  const trackMs = frames[frames.length - 1].tMs;
-  return Math.abs(trackMs - video.durationMs) < Math.abs(trackMs - getLengthMs(chapter));
-}
-
 export async function uploadPoseTrack(
   context: ServerContext,
   target: EditTarget,
@@ -127,7 +121,7 @@ export async function uploadPoseTrack(
   const mediaId = await writeMedia(context.settings.mediaDirectory, 'json', JSON.stringify(track));
   return attachMedia(context, target, mediaId, ({ draft }) => {
     const chapter = getChapter(draft, chapterId);
-    chapter.uploadedTrack = { mediaId, ...createVideoBinding(draft, chapter) };
-    if (isTrackOfRoutineVideo(draft, chapter, track)) chapter.uploadedTrack.offsetMs = 0;
+    const durationMs = track.frames[track.frames.length - 1].tMs;
+    chapter.uploadedTrack = { mediaId, durationMs, ...createVideoBinding(draft, chapter) };
   });
 }

@@ -13,11 +13,13 @@ import { runTask } from './runTask';
 /** Stops a job that crashes its worker from doing so for ever. */
 const MAX_ATTEMPT_COUNT = 5;
 const PROGRESS_INTERVAL_MS = 500;
+/** What an ffmpeg that was built without libx264 or libzimg reports. */
+const MISSING_COMPONENT = /No such filter|Unknown encoder|Unrecognized option/;
 
 function classifyFailure(error: unknown, { step }: MediaTask): JobFailure {
   if (error instanceof HttpError && error.code === 'storageFull') return 'storageFull';
   if (!(error instanceof FfmpegError)) return 'internal';
-  if (error.reason === 'missing') return 'ffmpegMissing';
+  if (error.reason === 'missing' || MISSING_COMPONENT.test(error.message)) return 'ffmpegMissing';
   if (error.reason === 'timeout') return 'timeout';
   return step === 'converting' ? 'unreadableVideo' : 'internal';
 }
