@@ -19,16 +19,11 @@ const FIELD = {
   operatorOptionsType: 3,
   bufferData: 0,
 };
-const OPERATOR_TYPES: Partial<Record<number, OperatorType>> = {
-  0: 'add',
-  3: 'convolution',
-  23: 'resize',
-  34: 'pad',
-};
+const OPERATOR_TYPES: Partial<Record<number, OperatorType>> = { 3: 'convolution', 34: 'pad' };
 const TYPE_INT32 = 2;
 const OPTIONS_NONE = 0;
 
-type OperatorType = 'add' | 'convolution' | 'resize' | 'pad' | 'other';
+type OperatorType = 'convolution' | 'pad' | 'other';
 
 /** `inputs` and `output` are tensor indices. */
 export interface Operator {

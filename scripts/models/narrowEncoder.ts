@@ -1,6 +1,8 @@
 import type { Operator, TfliteFile } from './TfliteFile';
 
 const INPUT_NAME = 'input_1';
+/** The layers after the first map of this size infer position from its borders, so they must stay square. */
+const ENCODED_MAP_SIZE = 8;
 
 /** Excludes the operators that only dequantise weights. */
 function findImageOperators(operators: Operator[], inputIndex: number): Operator[] {
@@ -9,11 +11,14 @@ function findImageOperators(operators: Operator[], inputIndex: number): Operator
   return operators.filter(({ output }) => featureMaps.has(output));
 }
 
-/** The encoder ends with the last residual block before the first upsampling. */
-function splitAfterEncoder(operators: Operator[]): [encoder: Operator[], heads: Operator[]] {
-  const upsamplingIndex = operators.findIndex(({ type }) => type === 'resize');
-  const encoderLength = operators.slice(0, upsamplingIndex).findLastIndex(({ type }) => type === 'add') + 1;
-  return [operators.slice(0, encoderLength), operators.slice(encoderLength)];
+function splitAfterEncoder(
+  model: TfliteFile,
+  operators: Operator[],
+): [encoder: Operator[], heads: Operator[]] {
+  const lastIndex = operators.findIndex(
+    ({ type, output }) => type === 'convolution' && model.getShape(output)[1] === ENCODED_MAP_SIZE,
+  );
+  return [operators.slice(0, lastIndex + 1), operators.slice(lastIndex + 1)];
 }
 
 function narrowFeatureMap(model: TfliteFile, featureMap: number, widthFraction: number): void {
@@ -41,7 +46,7 @@ function padToSquare(model: TfliteFile, featureMap: number, spareConvolution: Op
  */
 export function narrowEncoder(model: TfliteFile, operators: Operator[], widthFraction: number): Operator[] {
   const inputIndex = model.findTensor(INPUT_NAME);
-  const [encoder, heads] = splitAfterEncoder(findImageOperators(operators, inputIndex));
+  const [encoder, heads] = splitAfterEncoder(model, findImageOperators(operators, inputIndex));
   const encoderMaps = [inputIndex, ...encoder.map(({ output }) => output)];
   for (const featureMap of encoderMaps) narrowFeatureMap(model, featureMap, widthFraction);
 

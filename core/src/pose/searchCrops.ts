@@ -4,13 +4,11 @@ import type { Size } from './types';
 /** Centres as fractions of the frame, and sizes in frame heights, from the most likely. */
 const SEARCH_REGIONS = [
   { x: 0.5, y: 0.55, size: 1 },
-  { x: 0.5, y: 0.55, size: 0.6 },
-  { x: 0.3, y: 0.55, size: 0.85 },
-  { x: 0.7, y: 0.55, size: 0.85 },
   // Close to the camera, with the hips at the bottom edge.
   { x: 0.5, y: 1, size: 2 },
-  { x: 0.14, y: 0.55, size: 0.75 },
-  { x: 0.86, y: 0.55, size: 0.75 },
+  { x: 0.5, y: 0.55, size: 0.6 },
+  // The model overlooks a body that is more than a fifth of the crop from its centre.
+  ...[0.33, 0.67, 0.16, 0.84].map((x) => ({ x, y: 0.55, size: 1 })),
 ];
 
 export const SEARCH_CROP_COUNT = SEARCH_REGIONS.length;

@@ -49,6 +49,12 @@ test.each(['full', 'lite'])('the %s model follows a dance from its first frame',
   ).toBeGreaterThanOrEqual(92);
 });
 
+test('keeps its accuracy through fast side steps', async () => {
+  const scenes = renderScenes(LANDSCAPE, 20, (timeMs) => [{ timeMs, x: 0.5 + 0.1 * Math.sin(timeMs / 240) }]);
+  const exactPoses = scenes.map((scene) => scene.poses[0]);
+  expect(scorePoses(await trackScenes(runModel, scenes), exactPoses, LANDSCAPE)).toBeGreaterThanOrEqual(97);
+});
+
 test('a tracked dancer costs one model run per frame', async () => {
   const countingModel = vi.fn(runModel);
   await trackScenes(
