@@ -1,14 +1,10 @@
-import type { ExpoConfig } from 'expo/config';
+// Expo compiles only this file, so the TypeScript that it imports needs a loader.
+import 'tsx/cjs';
+import { createAppConfig } from '../../client/app.config';
 
-const config: ExpoConfig = {
-  name: 'Glowstep',
-  slug: 'glowstep',
-  scheme: 'glowstep',
-  version: '1.0.0',
-  platforms: ['ios', 'android', 'web'],
-  orientation: 'default',
-  userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-};
-
-export default config;
+export default createAppConfig({
+  name: 'Glowstep Dev',
+  identifier: 'app.glowstep.dev',
+  imageDirectory: '../../client/assets/images',
+  hasFirebase: false,
+});

@@ -1,0 +1,4 @@
+const createAutolinkingConfig = require('./createAutolinkingConfig');
+const hasFirebaseFiles = require('./hasFirebaseFiles');
+
+module.exports = createAutolinkingConfig({ hasFirebase: hasFirebaseFiles() });

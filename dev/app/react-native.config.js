@@ -1,0 +1,1 @@
+module.exports = require('../../client/createAutolinkingConfig')({ hasFirebase: false });
