@@ -1,11 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { Suspense } from 'react';
 import { View } from 'react-native';
 import { isOnboarded, type User } from '@glowstep/core/contract/profile';
 import { useScreenInsets } from '../components/layout/useScreenInsets';
-import { DelayedSpinner } from '../components/states/DelayedSpinner';
 import { QueryContent } from '../components/states/QueryContent';
+import { ErrorBoundary } from '../errors/ErrorBoundary';
+import { useQueryErrorReports } from '../errors/useQueryErrorReports';
 import { useAccount } from '../provider/AccountContext';
+import { useAdapters } from '../provider/AdaptersContext';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { PrivacyScreen, TermsScreen } from '../screens/legal/LegalScreens';
@@ -18,7 +19,7 @@ import { deferScreen } from './deferredScreens';
 import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
 import { NavigationRoot } from './NavigationRoot';
 import type { RootStackParams } from './params';
-import { useStackOptions } from './stackOptions';
+import { useModalOptions, useStackOptions } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParams>();
@@ -33,10 +34,19 @@ const LEGAL_SCREENS = (
   </>
 );
 
-const CHUNK_FALLBACK = (
-  <View className="flex-1 items-center justify-center">
-    <DelayedSpinner size="large" />
-  </View>
+const STUDIO_SCREENS = (
+  <>
+    <Stack.Screen name="Studio" component={deferScreen('StudioScreen')} />
+    <Stack.Screen name="StudioRoutineForm" component={deferScreen('StudioRoutineFormScreen')} />
+    <Stack.Screen name="StudioRoutine" component={deferScreen('StudioRoutineScreen')} />
+    <Stack.Screen name="StudioChapter" component={deferScreen('StudioChapterScreen')} />
+    {/* The back swipe would compete with scrolling the timeline. */}
+    <Stack.Screen
+      name="StudioTimeline"
+      component={deferScreen('StudioTimelineScreen')}
+      options={{ gestureEnabled: false }}
+    />
+  </>
 );
 
 function SignedOutNavigator() {
@@ -52,23 +62,33 @@ function SignedOutNavigator() {
 }
 
 function SignedInNavigator({ user }: { user: User }) {
+  const { crashReporter } = useAdapters();
+  const modalOptions = useModalOptions();
   usePurchaseSync();
   return (
     <NavigationRoot linking={SIGNED_IN_LINKING}>
       <Stack.Navigator
         screenOptions={useStackOptions()}
-        screenLayout={({ children }) => <Suspense fallback={CHUNK_FALLBACK}>{children}</Suspense>}
+        screenLayout={({ children, route }) => (
+          <ErrorBoundary
+            crashReporter={crashReporter}
+            hasBackButton={route.name !== 'Tabs' && route.name !== 'Onboarding'}
+          >
+            {children}
+          </ErrorBoundary>
+        )}
       >
         {isOnboarded(user) ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="RoutineDetail" component={RoutineDetailScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} options={{ presentation: 'modal' }} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} options={modalOptions} />
             {/* The back swipe would compete with dragging the loop markers. */}
             <Stack.Group screenOptions={{ gestureEnabled: false }}>
               <Stack.Screen name="Practice" component={PracticeScreen} />
               <Stack.Screen name="WholeRoutine" component={WholeRoutineScreen} />
             </Stack.Group>
+            {user.isEditor && STUDIO_SCREENS}
             {LEGAL_SCREENS}
           </>
         ) : (
@@ -90,5 +110,6 @@ function ProfileGate() {
 }
 
 export function RootNavigator() {
+  useQueryErrorReports();
   return useAccount().userId ? <ProfileGate /> : <SignedOutNavigator />;
 }

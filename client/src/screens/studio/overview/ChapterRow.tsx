@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import type { StudioChapter, StudioRoutine } from '@glowstep/core/contract/studioResponses';
+import { Row } from '../../../components/rows/Row';
+import { formatDuration } from '../../../locales/formatDuration';
+import { useChapterStatus } from '../shared/useChapterStatus';
+
+interface ChapterRowProps {
+  routine: StudioRoutine;
+  chapter: StudioChapter;
+  onPress: () => void;
+}
+
+/** A chapter's title and times, and whatever about it needs the editor's attention. */
+export function ChapterRow({ routine, chapter, onPress }: ChapterRowProps) {
+  const { t } = useTranslation('studio');
+  const { status, icon, iconColor, detail } = useChapterStatus(routine, chapter);
+  const times = `${formatDuration(chapter.startMs)}–${formatDuration(chapter.endMs)}`;
+  return (
+    <Row
+      icon={icon}
+      iconColor={iconColor}
+      label={`${chapter.order}. ${chapter.title}`}
+      detail={`${times} · ${status === 'ready' ? t('chapter.status.ready') : detail}`}
+      onPress={onPress}
+      trailing={null}
+    />
+  );
+}
