@@ -50,7 +50,7 @@ export function PracticeLoader({ routineId, chapterId, mode, openChapter }: Prac
   function renderContent() {
     const clip = routine && findClip(routine, chapterId);
     // The ladder starts from the stored progress, but practice does not depend on reaching it.
-    const isProgressSettled = progress.data !== undefined || progress.error !== null;
+    const isProgressSettled = progress.data !== undefined || progress.isFetched;
     if (!media.data || !isProgressSettled) return <MediaStatus {...media} />;
     if (!routine || !clip) return <MediaStatus {...media} unavailableReason="notFound" />;
     return (

@@ -28,7 +28,7 @@ interface PracticeVisitProps {
 /** Owns the one player that Watch, Match and Move share, and starts a visit whenever the mode changes. */
 export function PracticeVisit({ chapterId, clip, mode, media, onReloadPlayer }: PracticeVisitProps) {
   const store = useAppStore();
-  const { poseSource } = useAdapters();
+  const { poseSource, crashReporter } = useAdapters();
   const { routine, progress } = useLesson();
   const player = useVideoPlayer(media.videoUri);
   const [hasVideoFailed, setHasVideoFailed] = useState(false);
@@ -54,8 +54,10 @@ export function PracticeVisit({ chapterId, clip, mode, media, onReloadPlayer }: 
   useLayoutEffect(() => startVisit(), [mode]);
 
   useRecording(routine);
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') setHasVideoFailed(true);
+  useEventListener(player, 'statusChange', ({ status, error }) => {
+    if (status !== 'error') return;
+    crashReporter.reportError('video', error?.message);
+    setHasVideoFailed(true);
   });
 
   // Both load while she watches, so that Match opens without a wait.

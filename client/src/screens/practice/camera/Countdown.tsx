@@ -1,9 +1,10 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
 import { getSegmentAt } from '@glowstep/core/practice/clip';
 import { COUNTDOWN_MS, COUNTDOWN_SECONDS, getCountdownTicks } from '@glowstep/core/timing/countdown';
 import { practiceActions } from '../../../store/practiceSlice';
-import { DistanceText, TEXT_SHADOW } from '../DistanceText';
+import { DistanceText } from '../DistanceText';
 import { useEngine, usePracticeField } from '../PracticeContext';
 
 /** Counts the learner in on the beat. Remount it to start again. */
@@ -31,8 +32,10 @@ export function Countdown({ onTick, isNumberShown }: { onTick: () => void; isNum
 
   if (!isNumberShown) return null;
   return (
-    <DistanceText role="timer" aria-live="assertive" size={160} style={TEXT_SHADOW}>
-      {secondsLeft}
-    </DistanceText>
+    <View className="rounded-[40px] bg-badge px-10">
+      <DistanceText role="timer" aria-live="assertive" size={140}>
+        {secondsLeft}
+      </DistanceText>
+    </View>
   );
 }

@@ -13,6 +13,9 @@ import { FramingGuide } from './FramingGuide';
 import { LapResult } from './LapResult';
 import { useTickSound } from './useTickSound';
 
+/** Keeps the stages in the corner, clear of her head. */
+const LANDSCAPE_HEADER_WIDTH = 310;
+
 function Count() {
   const { isLandscape } = useStageLayout();
   return (
@@ -32,7 +35,8 @@ function Count() {
 export function DanceOverlay() {
   const { t } = useTranslation('practice');
   const { sendAction } = useEngine();
-  const { insets, isLandscape } = useStageLayout();
+  const { insets, isLandscape, width } = useStageLayout();
+  const headerWidth = isLandscape ? LANDSCAPE_HEADER_WIDTH : width;
   const phase = usePracticeField('phase');
   const tempo = usePracticeField('tempo');
   const seekCount = usePracticeField('seekCount');
@@ -49,23 +53,17 @@ export function DanceOverlay() {
         onPress={() => sendAction(practiceActions.toggleView())}
         className="absolute inset-0"
       />
-      {!isDancing && !isLandscape && (
+      {!isDancing && (
         <View
-          className="absolute inset-x-0 top-0 bg-badge"
-          style={{ height: insets.paddingTop + HEADER_HEIGHT }}
+          className={`absolute left-0 top-0 bg-badge ${isLandscape ? 'rounded-br-xl' : ''}`}
+          style={{ width: insets.paddingLeft + headerWidth, height: insets.paddingTop + HEADER_HEIGHT }}
         />
       )}
       <View pointerEvents="box-none" className="flex-1">
         {phase === 'playing' && <Count />}
-        <PracticeHeader>
-          {!isDancing && (
-            <View
-              className={isLandscape ? 'w-full max-w-[280px] self-center rounded-xl bg-badge py-1.5' : ''}
-            >
-              <StageBar />
-            </View>
-          )}
-        </PracticeHeader>
+        <View pointerEvents="box-none" style={{ maxWidth: headerWidth }}>
+          <PracticeHeader>{!isDancing && <StageBar />}</PracticeHeader>
+        </View>
         <View pointerEvents="none" className="flex-1 items-center justify-center">
           {phase === 'framing' && <FramingGuide />}
           {phase === 'countdown' && (

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { STUDY_TEMPOS } from '@glowstep/core/practice/tempos';
 import { Button } from '../../../components/buttons/Button';
+import { RowGroup } from '../../../components/rows/RowGroup';
 import { usePlayerKeys } from '../device/usePlayerKeys';
 import { useChapterId, useLesson } from '../PracticeContext';
 import { useStageLayout } from '../useStageLayout';
+import { ChapterList } from './ChapterList';
 import { LoopSteppers } from './LoopSteppers';
 import { LoopButton, MirrorButton, PlayButton, RepeatButton, RewindButton } from './PlayerButtons';
 import { PracticeHeader } from './PracticeHeader';
@@ -15,7 +17,7 @@ import { Timeline } from './Timeline';
 /** The controls of Watch: below the video in portrait, and beside it in landscape. */
 export function WatchPanel() {
   const { t } = useTranslation('practice');
-  const { openChapter } = useLesson();
+  const { routine, openChapter } = useLesson();
   const chapterId = useChapterId();
   const { isLandscape, isShort } = useStageLayout();
   usePlayerKeys();
@@ -43,7 +45,16 @@ export function WatchPanel() {
       <PracticeHeader>
         <StageBar />
       </PracticeHeader>
-      <ScrollView contentContainerClassName="grow justify-end">{controls}</ScrollView>
+      <ScrollView contentContainerClassName="grow justify-end">
+        {!isShort && (
+          <View className="grow p-4">
+            <RowGroup title={routine.title}>
+              <ChapterList />
+            </RowGroup>
+          </View>
+        )}
+        {controls}
+      </ScrollView>
     </View>
   );
 }

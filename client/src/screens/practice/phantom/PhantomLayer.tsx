@@ -1,4 +1,4 @@
-import { useEffect, type ComponentType } from 'react';
+import { useEffectEvent, useLayoutEffect, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import type { Size } from '@glowstep/core/pose/types';
@@ -21,20 +21,22 @@ export function PhantomLayer({ Phantom, width, height }: PhantomLayerProps) {
     ({ practice }) => !practice.isProView && practice.phase !== 'framing' && practice.phase !== 'results',
   );
 
-  useEffect(() => {
-    if (!isDrawn) return;
-    let frameRequest = requestAnimationFrame(function updateFigure() {
-      frameRequest = requestAnimationFrame(updateFigure);
-      const frame = coach.getPhantomFrame(Date.now());
-      figure.set(
-        frame && createFigure(frame.points, frame.matches, getCoverRect(frame.frameSize, { width, height })),
-      );
+  const updateFigure = useEffectEvent(() => {
+    const frame = isDrawn ? coach.getPhantomFrame(Date.now()) : null;
+    figure.set(
+      frame && createFigure(frame.points, frame.matches, getCoverRect(frame.frameSize, { width, height })),
+    );
+  });
+
+  // As a layout effect, this loop starts before the browser canvas's own, which then draws each figure
+  // in the frame that computed it instead of the next.
+  useLayoutEffect(() => {
+    let frameRequest = requestAnimationFrame(function handleFrame() {
+      frameRequest = requestAnimationFrame(handleFrame);
+      updateFigure();
     });
-    return () => {
-      cancelAnimationFrame(frameRequest);
-      figure.set(null);
-    };
-  }, [isDrawn, coach, figure, width, height]);
+    return () => cancelAnimationFrame(frameRequest);
+  }, []);
 
   return (
     <GuideFade testID="phantom" style={StyleSheet.absoluteFill}>

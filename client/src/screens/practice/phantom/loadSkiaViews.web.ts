@@ -9,5 +9,6 @@ export async function loadSkiaViews() {
   const objectUrl = URL.createObjectURL(await response.blob());
   await LoadSkiaWeb({ locateFile: () => objectUrl });
   URL.revokeObjectURL(objectUrl);
-  return import('./skiaViews');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Skia reads CanvasKit when it is evaluated, and `import()` would split the deferred chunk.
+  return require('./skiaViews') as typeof import('./skiaViews');
 }

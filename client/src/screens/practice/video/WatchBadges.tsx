@@ -4,15 +4,14 @@ import { Pressable, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { Dialog } from '../../../components/dialogs/Dialog';
 import { Icon } from '../../../components/icons/Icon';
-import { RadioRow } from '../../../components/rows/RadioRow';
 import { AppText } from '../../../components/text/AppText';
-import { formatDuration } from '../../../locales/formatDuration';
+import { ChapterList } from '../controls/ChapterList';
 import { useChapterId, useLesson } from '../PracticeContext';
 import { useCount } from './useCount';
 
 function ChapterPicker() {
   const { t } = useTranslation(['practice', 'common']);
-  const { routine, openChapter } = useLesson();
+  const { routine } = useLesson();
   const chapterId = useChapterId();
   const [isOpen, setIsOpen] = useState(false);
   const position = { number: routine.chapterIds.indexOf(chapterId) + 1, total: routine.chapters.length };
@@ -34,20 +33,7 @@ function ChapterPicker() {
       </Pressable>
       {isOpen && (
         <Dialog title={routine.title} onDismiss={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={routine.title}>
-            {routine.chapters.map(({ id, title, startMs, endMs }) => (
-              <RadioRow
-                key={id}
-                label={title}
-                detail={formatDuration(endMs - startMs)}
-                isSelected={id === chapterId}
-                onPress={() => {
-                  setIsOpen(false);
-                  openChapter(id, 'watch');
-                }}
-              />
-            ))}
-          </View>
+          <ChapterList onChoose={() => setIsOpen(false)} />
           <Button variant="text" label={t('common:actions.cancel')} onPress={() => setIsOpen(false)} />
         </Dialog>
       )}
