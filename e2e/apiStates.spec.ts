@@ -2,12 +2,11 @@ import { startMemoryApi, type MemoryApi } from '../dev/memoryApi/startMemoryApi'
 import { exportDevApp } from '../dev/server/devApp';
 import { storeCredentials } from './support/accounts';
 import { expect, test as baseTest } from './support/fixtures';
-import { FREE_ROUTINE } from './support/samples';
+import { getRoutineCard } from './support/offline';
 
 const UNANSWERED_DELAY_MS = 600_000;
 
 const test = baseTest.extend<{ memoryApi: MemoryApi }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   memoryApi: async ({}, provide) => {
     const memoryApi = await startMemoryApi(await exportDevApp());
     await provide(memoryApi);
@@ -16,7 +15,6 @@ const test = baseTest.extend<{ memoryApi: MemoryApi }>({
   baseURL: ({ memoryApi }, provide) => provide(memoryApi.origin),
 });
 
-const getRoutineCard = (page) => page.getByRole('button', { name: FREE_ROUTINE.title }).first();
 const getSpinner = (page) => page.getByRole('progressbar', { name: 'Loading' });
 
 test.beforeEach(({ page, memoryApi }) => storeCredentials(page, memoryApi.account));

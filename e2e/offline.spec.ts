@@ -1,12 +1,7 @@
+import { buildSession } from '../server/tests/support/practice';
 import { expect, test } from './support/fixtures';
+import { disconnectApi, getRoutineCard, listCachedUrls } from './support/offline';
 import { FREE_ROUTINE } from './support/samples';
-
-const API_PATTERN = '**/api/**';
-
-/** The dev app has no service worker, so its files stay reachable, as a phone's own package does. */
-const disconnectApi = (context) => context.route(API_PATTERN, (route) => route.abort('internetdisconnected'));
-
-const getRoutineCard = (page) => page.getByRole('button', { name: FREE_ROUTINE.title }).first();
 
 async function expectCoverToLoad(page) {
   const cover = getRoutineCard(page).locator('img');
@@ -35,9 +30,7 @@ test('Profile shows the space that stored media takes, and clears it', async ({
 }) => {
   await signInAsNewLearner();
   await page.goto(`/routines/${FREE_ROUTINE.id}`);
-  const listStoredUrls = () =>
-    page.evaluate(async () => (await (await caches.open('glowstep-media-v1')).keys()).map(({ url }) => url));
-  await expect.poll(listStoredUrls).toContainEqual(expect.stringMatching(/\.mp4$/));
+  await expect.poll(() => listCachedUrls(page)).toContainEqual(expect.stringMatching(/\.mp4$/));
 
   await page.goto('/profile');
   const storageRow = page.getByRole('button', { name: 'Offline chapters' });
@@ -46,7 +39,7 @@ test('Profile shows the space that stored media takes, and clears it', async ({
   await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
 
   await expect(storageRow).not.toContainText(/[1-9]/);
-  expect(await listStoredUrls()).toEqual([]);
+  expect(await listCachedUrls(page)).toEqual([]);
 });
 
 test('signing out in one tab signs the other out', async ({ page, context, signInAsNewLearner }) => {
@@ -60,3 +53,49 @@ test('signing out in one tab signs the other out', async ({ page, context, signI
 
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
 });
+
+function setVisibility(page, state: DocumentVisibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
+const SYNC_TRIGGERS = {
+  start: (page) => page.reload(),
+  async reconnect(page) {
+    await page.context().setOffline(true);
+    await expect(page.getByText("You're offline")).toBeVisible();
+    await page.context().setOffline(false);
+  },
+  async foreground(page) {
+    await setVisibility(page, 'hidden');
+    await setVisibility(page, 'visible');
+  },
+};
+
+for (const [triggerName, triggerSync] of Object.entries(SYNC_TRIGGERS)) {
+  test(`a session that a closed tab left behind syncs on ${triggerName}`, async ({
+    page,
+    server,
+    signInAsNewLearner,
+  }) => {
+    const { user } = await signInAsNewLearner();
+    await page.goto('/progress');
+    await expect(page.getByText('No sessions yet')).toBeVisible();
+    const [chapter] = FREE_ROUTINE.chapters;
+    const titles = { routineTitle: FREE_ROUTINE.title, chapterTitle: chapter.title };
+    const session = { ...buildSession(chapter.id), ...titles, routineId: FREE_ROUTINE.id };
+    const text = JSON.stringify({ version: 1, value: { type: 'saveSession', session } });
+    await page.evaluate(
+      (entry) => localStorage.setItem(...entry),
+      [`glowstep.account.${user.id}.queue.1`, text],
+    );
+
+    await triggerSync(page);
+
+    await expect
+      .poll(() => server.query('SELECT id FROM sessions WHERE user_id = $1', [user.id]))
+      .toEqual([{ id: session.id }]);
+  });
+}

@@ -1,5 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { MediaFile, MediaStore } from '../../src/interfaces/MediaStore';
+import { StorageFullError } from '../../src/storage/StorageFullError';
+
+/** Native errors carry no code for a full disk, so a failure with less free space than this counts as one. */
+const MIN_FREE_BYTES = 50_000_000;
 
 function describeFile(file: File): MediaFile {
   return { mediaId: file.name, sizeBytes: file.size, storedAt: file.lastModified ?? 0 };
@@ -41,6 +45,10 @@ export function createMediaStore(): MediaStore {
         directory.create({ idempotent: true });
         await downloadedFile.move(file);
         return describeFile(file);
+      } catch (error) {
+        throw Paths.availableDiskSpace < MIN_FREE_BYTES
+          ? new StorageFullError(mediaId, { cause: error })
+          : error;
       } finally {
         deleteIfExists(partialFile);
       }

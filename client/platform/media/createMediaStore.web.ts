@@ -1,5 +1,6 @@
 import axios from 'axios';
 import type { MediaFile, MediaStore } from '../../src/interfaces/MediaStore';
+import { StorageFullError } from '../../src/storage/StorageFullError';
 
 const CACHE_NAME = 'glowstep-media-v1';
 const METADATA_HEADER = 'X-Media-File';
@@ -50,7 +51,12 @@ export function createMediaStore(): MediaStore {
       });
       const file: MediaFile = { mediaId, sizeBytes: blob.size, storedAt: Date.now() };
       const response = new Response(blob, { headers: { [METADATA_HEADER]: JSON.stringify(file) } });
-      await (await caches.open(CACHE_NAME)).put(getCacheKey(mediaId), response);
+      try {
+        await (await caches.open(CACHE_NAME)).put(getCacheKey(mediaId), response);
+      } catch (error) {
+        const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
+        throw isFull ? new StorageFullError(mediaId, { cause: error }) : error;
+      }
       return file;
     },
 

@@ -19,7 +19,7 @@ export interface MediaStore {
   /** A URI that a player or an image can load offline, or null when the file is not stored. */
   getUri(mediaId: string): Promise<string | null>;
   readText(mediaId: string): Promise<string>;
-  /** Stores the whole file, or rejects and stores nothing. */
+  /** Stores the whole file, or stores nothing and rejects: with `StorageFullError` when space ran out. */
   download(download: MediaDownload): Promise<MediaFile>;
   remove(mediaId: string): Promise<void>;
 }

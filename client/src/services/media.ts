@@ -14,7 +14,7 @@ const MEDIA_KEY = ['media'];
 const STORED_SIZE_KEY = [...MEDIA_KEY, 'storedSize'];
 
 /** `offline` means that the chapter is not on the device and the API is unreachable. */
-export type UnavailableReason = 'offline' | 'locked' | 'notFound';
+type UnavailableReason = 'offline' | 'locked' | 'notFound';
 
 function useMediaSource(routineId: string, chapterId: string | undefined) {
   const routine = useRoutine(routineId);
@@ -22,22 +22,27 @@ function useMediaSource(routineId: string, chapterId: string | undefined) {
   const isPlayable = useIsPlayable();
   const { data } = routine;
   const isUnlocked = data !== undefined && isPlayable(data) && hasMediaUrls(data);
-  const source = isUnlocked && chapterId ? findMediaSource(data, chapterId) : null;
+  const listedSource = data && chapterId ? findMediaSource(data, chapterId) : null;
+  const source = isUnlocked ? listedSource : null;
+  const mediaKey = listedSource && [listedSource.videoUrl, listedSource.poseTrackUrl].map(getMediaId).join();
   // A cached routine or entitlement may be about to be replaced by one that grants access.
   const isSettled = data !== undefined && !routine.isFetching && !entitlement.isFetching;
-  return { routine, source, isLocked: isSettled && !isUnlocked, isMissing: isSettled && !source };
+  return { routine, source, mediaKey, isLocked: isSettled && !isUnlocked, isMissing: isSettled && !source };
 }
 
-/** `chapterId` is a chapter's id, or 'joined' for the whole routine. `data` is stable while mounted. */
+/**
+ * `chapterId` is a chapter's id, or 'joined' for the whole routine. While mounted, `data` changes only
+ * when the server replaces or withdraws the files, so it always fits the chapter that `useRoutine` gives.
+ */
 export function usePracticeMedia(routineId: string, chapterId: string) {
   const account = useAccount();
-  const { routine, source, isLocked, isMissing } = useMediaSource(routineId, chapterId);
+  const { routine, source, mediaKey, isLocked, isMissing } = useMediaSource(routineId, chapterId);
   const [downloadProgress, setDownloadProgress] = useState(0);
   const reportProgress = (fraction: number) => setDownloadProgress(Math.round(fraction * 100) / 100);
   const media = useQuery({
-    queryKey: [...MEDIA_KEY, 'practice', routineId, chapterId],
+    queryKey: [...MEDIA_KEY, 'practice', mediaKey],
     queryFn: source ? () => loadPracticeMedia(account, source, reportProgress) : skipToken,
-    staleTime: 'static',
+    staleTime: Infinity,
     // Dropped with its last screen, so that each visit passes the access check again.
     gcTime: 0,
     retry: false,
@@ -59,15 +64,15 @@ export function usePracticeMedia(routineId: string, chapterId: string) {
 export function usePrefetchPracticeMedia(routineId: string, chapterId: string | undefined): void {
   const account = useAccount();
   const isOnline = useIsOnline();
-  const { source } = useMediaSource(routineId, chapterId);
-  const videoId = source && getMediaId(source.videoUrl);
+  const { source, mediaKey } = useMediaSource(routineId, chapterId);
+  const canDownload = isOnline && source !== null;
   const prefetch = useEffectEvent(() => {
     // Opening the chapter repeats a failed download, and reports its error.
     if (source) storePracticeMedia(account, source).catch(() => undefined);
   });
   useEffect(() => {
-    if (isOnline && videoId) prefetch();
-  }, [isOnline, videoId]);
+    if (canDownload) prefetch();
+  }, [canDownload, mediaKey]);
 }
 
 /** A URI for a cover, from the device once it has been shown. Undefined while it loads, or without a cover. */

@@ -2,6 +2,7 @@ import type { RoutineDetail } from '@glowstep/core/contract/routines';
 import type { PoseTrack } from '@glowstep/core/pose/types';
 import type { Account } from '../provider/AccountContext';
 import type { MediaCache } from '../storage/mediaCache';
+import { StorageFullError } from '../storage/StorageFullError';
 import { createRoutineQuery } from './routines';
 
 export interface PracticeMedia {
@@ -10,7 +11,7 @@ export interface PracticeMedia {
   poseTrack: PoseTrack;
 }
 
-export interface PracticeMediaSource {
+interface PracticeMediaSource {
   routineId: string;
   /** A chapter's id, or 'joined' for the whole routine. */
   chapterId: string;
@@ -49,6 +50,7 @@ export async function storePracticeMedia(
   try {
     return await loadFiles(mediaCache, source, onProgress);
   } catch (error) {
+    if (error instanceof StorageFullError) throw error;
     const routineQuery = createRoutineQuery(scope.api, source.routineId);
     const routine = await scope.queryClient.fetchQuery({ ...routineQuery, staleTime: 0, retry: false });
     const freshSource = findMediaSource(routine, source.chapterId);

@@ -15,13 +15,13 @@ function selectProgressChanges({ syncQueue }: RootState): Change[] {
 
 /** The server's progress, merged with what is waiting to be sent. */
 export function useProgress() {
-  const { data, error, isPaused, isFetching, refetch } = useQuery(createProgressQuery(useApi()));
+  const { data, error, isPaused, isFetching, isFetched, refetch } = useQuery(createProgressQuery(useApi()));
   const changes = useAppSelector(selectProgressChanges, shallowEqual);
   const progress = useMemo(
     () => (changes.length > 0 ? applyToProgress(data ?? [], changes) : data),
     [data, changes],
   );
-  return { data: progress, error, isPaused, isFetching, refetch };
+  return { data: progress, error, isPaused, isFetching, isFetched, refetch };
 }
 
 export function useRecordProgress(): (progress: ChapterProgress) => void {

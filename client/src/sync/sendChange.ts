@@ -3,7 +3,7 @@ import { getApiError } from '../services/apiErrors';
 import type { Change } from './changes';
 
 /** `failed` may be particular to the change; `unavailable` means that no other would get through either. */
-export type SendOutcome = 'accepted' | 'refused' | 'failed' | 'unavailable';
+type SendOutcome = 'accepted' | 'refused' | 'failed' | 'unavailable';
 
 const REFUSAL_STATUSES = [400, 403, 404, 409, 413, 422];
 

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { getApiError, isNetworkError } from '../../services/apiErrors';
+import { StorageFullError } from '../../storage/StorageFullError';
 
 /** Returns a function that puts any failed request into the user's words. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return (error) => {
+    if (error instanceof StorageFullError) return t('errors.storageFull');
     if (isNetworkError(error)) return t('errors.offline');
     const apiError = getApiError<{ retryAfterSec: number }>(error);
     switch (apiError?.code) {
