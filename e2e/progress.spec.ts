@@ -13,11 +13,11 @@ function insertDailySessions(server, userId: string, dayCount: number) {
   );
 }
 
-test('the streak counts past the first page of history', async ({ page, server, signInAsNewLearner }) => {
+test('the streak counts past the loaded pages of history', async ({ page, server, signInAsNewLearner }) => {
   const { user } = await signInAsNewLearner();
-  await insertDailySessions(server, user.id, 75);
+  await insertDailySessions(server, user.id, 400);
   await page.goto('/progress');
-  await expect(page.getByText('day streak').locator('..')).toHaveText(/75day streak/);
+  await expect(page.getByText('day streak').locator('..')).toHaveText(/400day streak/);
 });
 
 test('scrolling loads older history', async ({ page, server, signInAsNewLearner }) => {

@@ -15,6 +15,7 @@ const MAX_STORED_LENGTHS = {
   routine: 100_000,
   progress: 1_000_000,
   sessions: 1_000_000,
+  durationTotals: 400_000,
 };
 
 function shouldRetry(failureCount: number, error: unknown): boolean {

@@ -1,12 +1,12 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import type { User } from '@glowstep/core/contract/profile';
-import type { Session } from '@glowstep/core/contract/sessions';
+import type { DurationTotals, Session } from '@glowstep/core/contract/sessions';
 import { useAccount, useApi } from '../provider/AccountContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { changeQueued, type QueueEntry } from '../store/syncQueueSlice';
 import { applyToSessions } from '../sync/changes';
-import { createHistoryQuery } from '../sync/syncedQueries';
+import { createHistoryQuery, DURATION_TOTALS_KEY } from '../sync/syncedQueries';
 import { PROFILE_KEY } from './profile';
 
 export interface HistorySession extends Session {
@@ -48,6 +48,16 @@ export function useSessionHistory() {
     fetchNextPage,
     refetch,
   };
+}
+
+/** A cached result may be for an earlier `before`, which it names. */
+export function useDurationTotals(before: string, isEnabled: boolean): DurationTotals | undefined {
+  const api = useApi();
+  return useQuery({
+    queryKey: DURATION_TOTALS_KEY,
+    queryFn: async () => (await api.get<DurationTotals>('/sessions/durations', { params: { before } })).data,
+    enabled: isEnabled,
+  }).data;
 }
 
 /** Call the result again as the session grows. It stores nothing while history is off. */

@@ -1,13 +1,14 @@
 import { infiniteQueryOptions, queryOptions, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import type { ChapterProgress } from '@glowstep/core/contract/progress';
-import type { Session } from '@glowstep/core/contract/sessions';
+import type { DurationTotals, Session } from '@glowstep/core/contract/sessions';
 import { createPagingOptions } from '../services/paging';
 import type { PagedData } from '../storage/persistQueryCache';
 import { applyToProgress, applyToSessions, compareNewestFirst, isDeletedBy, type Change } from './changes';
 
 const PROGRESS_KEY = ['progress'];
 const HISTORY_KEY = ['sessions'];
+export const DURATION_TOTALS_KEY = ['durationTotals'];
 
 export function createProgressQuery(api: AxiosInstance) {
   return queryOptions({
@@ -55,6 +56,11 @@ async function updateQueryData<Data>(
   return wasFetching || !data;
 }
 
+function changesEarlierTotals(queryClient: QueryClient, change: Change): boolean {
+  const { before = '' } = queryClient.getQueryData<DurationTotals>(DURATION_TOTALS_KEY) ?? {};
+  return change.type !== 'saveSession' || change.session.startedAt < before;
+}
+
 /** Writes a change that the server has accepted into the cached server state. */
 export async function cacheAcceptedChange(
   api: AxiosInstance,
@@ -69,5 +75,7 @@ export async function cacheAcceptedChange(
     const update = (history: PagedData<Session>) => applyToHistory(history, change);
     const needsFetch = await updateQueryData(queryClient, HISTORY_KEY, update);
     if (needsFetch) void queryClient.prefetchInfiniteQuery(createHistoryQuery(api));
+    if (changesEarlierTotals(queryClient, change))
+      void queryClient.invalidateQueries({ queryKey: DURATION_TOTALS_KEY });
   }
 }

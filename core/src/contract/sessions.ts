@@ -37,3 +37,15 @@ export interface Session extends SessionUpload {
 
 /** The query of DELETE /sessions, which deletes every session started at or before `until`. */
 export const historyDeletionSchema = object({ until: timestampField });
+
+/** The query of GET /sessions/durations, which is answered with `DurationTotals`. */
+export const durationTotalsQuerySchema = object({ before: timestampField });
+
+/**
+ * The time danced before an instant, summed by the quarter hour in which each session started. Every
+ * time zone's midnight falls on a quarter hour, so the device can sum these into its own calendar days.
+ */
+export interface DurationTotals {
+  before: string;
+  totals: Pick<Session, 'startedAt' | 'durationSec'>[];
+}

@@ -1,14 +1,16 @@
-import { Op } from 'sequelize';
+import { col, fn, literal, Op } from 'sequelize';
 import type { Page } from '@glowstep/core/contract/paging';
 import {
   HISTORY_PAGE_SIZE,
+  type DurationTotals,
   type Session as SessionResponse,
   type SessionUpload,
 } from '@glowstep/core/contract/sessions';
 import type { ServerContext } from '../context';
 import { Session } from '../models/Session';
 import type { UserRecord } from '../models/User';
-import { createJsonQuery, formatTimestampSql, type Json } from '../queries/jsonQuery';
+import { createAuthenticatedRead } from '../queries/authenticatedRead';
+import { formatTimestampSql, type Json } from '../queries/json';
 import { createJsonPage, decodeCursor } from '../queries/keysetPaging';
 import { assertChapterWasPublished } from '../queries/publishedChapters';
 
@@ -24,12 +26,13 @@ const TOMBSTONE = {
 };
 
 // LIMIT 1 keeps the join an index lookup per session. Otherwise the planner may hash the whole catalogue.
-const selectHistoryPage = createJsonQuery<SessionResponse>(
+const selectHistoryPage = createAuthenticatedRead<SessionResponse>(
   'historyPage',
   `SELECT id, chapter_id AS "chapterId", mode, tempo, duration_sec AS "durationSec", score, tips,
           calories_kcal AS "caloriesKcal", ${formatTimestampSql('started_at')} AS "startedAt", titles.*
    FROM (
-     SELECT * FROM sessions WHERE user_id = $1 AND started_at IS NOT NULL AND (started_at, id) < ($2, $3)
+     SELECT * FROM sessions
+     WHERE user_id = caller.user_id AND started_at IS NOT NULL AND (started_at, id) < ($2, $3)
      ORDER BY started_at DESC, id DESC LIMIT ${HISTORY_PAGE_SIZE + 1}
    ) page, LATERAL (
      SELECT routine_id AS "routineId", routines.title AS "routineTitle", chapters.title AS "chapterTitle"
@@ -62,12 +65,30 @@ export async function saveSession(
 }
 
 export async function listSessions(
-  { readPool }: ServerContext,
-  userId: string,
+  context: ServerContext,
+  token: string,
   cursor?: string,
 ): Promise<Json<Page<SessionResponse>>> {
-  const rows = await selectHistoryPage(readPool, [userId, ...decodeCursor(cursor)]);
+  const { rows } = await selectHistoryPage(context, token, decodeCursor(cursor));
   return createJsonPage(rows, HISTORY_PAGE_SIZE, ({ startedAt, id }) => [startedAt, id]);
+}
+
+export async function sumDurations(userId: string, before: string): Promise<DurationTotals> {
+  const rows = await Session.findAll({
+    attributes: [
+      [fn('min', col('started_at')), 'startedAt'],
+      [fn('sum', col('duration_sec')), 'durationSec'],
+    ],
+    where: { userId, startedAt: { [Op.lt]: before } },
+    group: [fn('floor', literal('extract(epoch FROM started_at) / (15 * 60)'))],
+    order: [fn('min', col('started_at'))],
+    raw: true,
+  });
+  const totals = rows.map(({ startedAt, durationSec }) => ({
+    startedAt: (startedAt as Date).toISOString(),
+    durationSec: Number(durationSec),
+  }));
+  return { before, totals };
 }
 
 /** Also leaves a tombstone for an id that has not arrived yet, because its post may still be in flight. */

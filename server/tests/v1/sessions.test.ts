@@ -177,3 +177,21 @@ test('another learner can neither read, change nor delete a session', async () =
 
   expect(await fetchHistory()).toMatchObject([session]);
 });
+
+test('durations before an instant are summed by quarter hour', async () => {
+  for (const time of ['10:01', '10:14', '10:15', '11:00']) {
+    await postSession({
+      ...session,
+      id: randomUUID(),
+      durationSec: 60,
+      startedAt: `2026-06-01T${time}:00.000Z`,
+    });
+  }
+
+  const { body } = await api.get('/sessions/durations').query({ before: '2026-06-01T11:00:00.000Z' });
+
+  expect(body.totals).toEqual([
+    { startedAt: '2026-06-01T10:01:00.000Z', durationSec: 120 },
+    { startedAt: '2026-06-01T10:15:00.000Z', durationSec: 60 },
+  ]);
+});

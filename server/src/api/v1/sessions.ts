@@ -1,9 +1,19 @@
 import { Router } from 'express';
 import { pageQuerySchema } from '@glowstep/core/contract/paging';
-import { historyDeletionSchema, sessionSchema } from '@glowstep/core/contract/sessions';
+import {
+  durationTotalsQuerySchema,
+  historyDeletionSchema,
+  sessionSchema,
+} from '@glowstep/core/contract/sessions';
 import type { ServerContext } from '../../context';
-import { deleteSession, deleteSessionsUntil, listSessions, saveSession } from '../../controllers/sessions';
-import { getCurrentUser } from '../../middleware/authenticate';
+import {
+  deleteSession,
+  deleteSessionsUntil,
+  listSessions,
+  saveSession,
+  sumDurations,
+} from '../../controllers/sessions';
+import { getBearerToken, getCurrentUser, requireUser } from '../../middleware/authenticate';
 import { parseId } from '../../middleware/parseId';
 import { parseInput } from '../../middleware/parseInput';
 
@@ -12,7 +22,14 @@ export function createSessionsRouter(context: ServerContext): Router {
 
   router.get('/sessions', async (request, response) => {
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    response.type('json').end(await listSessions(context, getCurrentUser(response).id, cursor));
+    response.type('json').end(await listSessions(context, getBearerToken(request), cursor));
+  });
+
+  router.use('/sessions', requireUser(context));
+
+  router.get('/sessions/durations', async (request, response) => {
+    const { before } = parseInput(durationTotalsQuerySchema, request.query);
+    response.json(await sumDurations(getCurrentUser(response).id, before));
   });
 
   router.post('/sessions', async (request, response) => {
