@@ -1,9 +1,16 @@
-import { queryOptions, useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { useEffect, useMemo } from 'react';
 import type { Routine, RoutineDetail } from '@glowstep/core/contract/routines';
 import { useApi } from '../provider/AccountContext';
 import type { MediaCache } from '../storage/mediaCache';
+import type { PagedData } from '../storage/persistQueryCache';
 import { getApiError } from './apiErrors';
 import { useCoverPrefetch } from './coverDownloads';
 import { createPagingOptions } from './paging';
@@ -29,6 +36,12 @@ export function useCatalogue() {
 
   const routines = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   return { data: routines, error, isPaused, isFetching: isFetching || (hasNextPage && !error), refetch };
+}
+
+/** A routine as the cached catalogue lists it, for use until its detail arrives. */
+export function useCachedRoutineSummary(routineId: string): Routine | undefined {
+  const catalogue = useQueryClient().getQueryData<PagedData<Routine>>(CATALOGUE_KEY);
+  return catalogue?.pages.flatMap(({ items }) => items).find(({ id }) => id === routineId);
 }
 
 /** False when the routine was locked at the time of the request. */

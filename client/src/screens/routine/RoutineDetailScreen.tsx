@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { RoutineDetail } from '@glowstep/core/contract/routines';
+import type { Routine, RoutineDetail } from '@glowstep/core/contract/routines';
 import { findNextStep } from '@glowstep/core/progress/nextStage';
 import { Button } from '../../components/buttons/Button';
 import { Icon } from '../../components/icons/Icon';
@@ -10,19 +10,19 @@ import { HeroScreen } from '../../components/layout/HeroScreen';
 import { Screen } from '../../components/layout/Screen';
 import { Tag } from '../../components/options/Tag';
 import { Cover } from '../../components/routines/Cover';
-import { QueryContent } from '../../components/states/QueryContent';
+import { QueryContent, type QueryState } from '../../components/states/QueryContent';
 import { AppText } from '../../components/text/AppText';
 import { formatDuration } from '../../locales/formatDuration';
 import type { RootScreenProps } from '../../routes/params';
 import { prefetchDeferredScreens } from '../../routes/deferredScreens';
 import { useEntitlement, useIsPlayable } from '../../services/entitlement';
 import { usePrefetchPracticeMedia } from '../../services/media';
-import { useRoutine } from '../../services/routines';
+import { useCachedRoutineSummary, useRoutine } from '../../services/routines';
 import { useProgressByChapter } from '../progress/useProgressByChapter';
 import { ChapterList } from './ChapterList';
 import { useStartPractice } from './useStartPractice';
 
-function StartButton({ routine, isLocked }: { routine: RoutineDetail; isLocked: boolean }) {
+function StartButton({ routine, isLocked }: { routine: Routine; isLocked: boolean }) {
   const { t } = useTranslation('catalogue');
   const nextStep = findNextStep(routine, useProgressByChapter());
   const startPractice = useStartPractice(routine);
@@ -35,7 +35,13 @@ function StartButton({ routine, isLocked }: { routine: RoutineDetail; isLocked: 
   );
 }
 
-function RoutineOverview({ routine }: { routine: RoutineDetail }) {
+function RoutineOverview({
+  routine,
+  detailQuery,
+}: {
+  routine: Routine;
+  detailQuery: QueryState<RoutineDetail>;
+}) {
   const { t } = useTranslation(['catalogue', 'common']);
   const navigation = useNavigation();
   const isLocked = !useIsPlayable()(routine);
@@ -70,7 +76,9 @@ function RoutineOverview({ routine }: { routine: RoutineDetail }) {
           </AppText>
         </View>
       </View>
-      <ChapterList routine={routine} isLocked={isLocked} />
+      <QueryContent query={detailQuery}>
+        {(detail) => <ChapterList routine={detail} isLocked={isLocked} />}
+      </QueryContent>
     </HeroScreen>
   );
 }
@@ -78,10 +86,12 @@ function RoutineOverview({ routine }: { routine: RoutineDetail }) {
 export function RoutineDetailScreen({ route }: RootScreenProps<'RoutineDetail'>) {
   const { t } = useTranslation('catalogue');
   const routineQuery = useRoutine(route.params.routineId);
+  const summary = useCachedRoutineSummary(route.params.routineId);
+  const routine = routineQuery.data ?? summary;
 
   useEffect(() => prefetchDeferredScreens(), []);
 
-  if (routineQuery.data) return <RoutineOverview routine={routineQuery.data} />;
+  if (routine) return <RoutineOverview routine={routine} detailQuery={routineQuery} />;
   return (
     <Screen title={t('routine.title')} hasBackButton>
       <QueryContent query={routineQuery}>{() => null}</QueryContent>
