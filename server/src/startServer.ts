@@ -11,7 +11,7 @@ import { scheduleExpiredRowDeletion } from './jobs/deleteExpiredRows';
 import { startJobQueue } from './jobs/jobQueue';
 import { scheduleAcknowledgementRetries } from './jobs/retryAcknowledgements';
 import { startRevocationWorker } from './jobs/revokeRefreshTokens';
-import { createReadPool } from './queries/readPool';
+import { createReadPool } from './queries/authenticatedRead';
 import { startHttpServer } from './startHttpServer';
 
 export interface RunningServer {

@@ -18,12 +18,19 @@ export function getFieldIssues(error: ValidationError): Record<string, FieldIssu
   return issues;
 }
 
+/** NFC composes at most four code points, of at most two UTF-16 units each, into one. */
+const MAX_UNITS_PER_CHARACTER = 8;
+
+function normalizeText(text: string, maxLength: number): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  // NFC takes quadratic time on a run of combining marks, so text that cannot fit anyway is left alone.
+  return line.length > maxLength * MAX_UNITS_PER_CHARACTER ? line : line.normalize('NFC');
+}
+
 /** One trimmed line of text. Length counts code points, as PostgreSQL does. */
 export function createTextField(maxLength: number) {
   return string()
-    .transform((value: unknown) =>
-      typeof value === 'string' ? value.normalize('NFC').replace(/\s+/g, ' ').trim() : value,
-    )
+    .transform((value: unknown) => (typeof value === 'string' ? normalizeText(value, maxLength) : value))
     .matches(/^[^\p{Cc}\p{Cs}]*$/u, createMessage('invalid'))
     .test(
       'maxLength',

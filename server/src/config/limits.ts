@@ -20,4 +20,5 @@ export const DEFAULT_LIMITS = {
 export type Limits = typeof DEFAULT_LIMITS;
 
 export const MAX_JSON_BODY_BYTES = 64 * 1024;
+export const MAX_JSON_ARRAY_LENGTH = 500;
 export const TOKEN_IDLE_LIFETIME_DAYS = 90;

@@ -1,16 +1,17 @@
 import { STAGES } from '@glowstep/core/contract/enums';
 import type { ChapterProgress, ProgressUpload } from '@glowstep/core/contract/progress';
 import type { ServerContext } from '../context';
-import { createJsonQuery, formatTimestampSql, joinJsonArray, type Json } from '../queries/jsonQuery';
+import { createAuthenticatedRead } from '../queries/authenticatedRead';
+import { formatTimestampSql, joinJsonArray, type Json } from '../queries/json';
 import { assertChapterWasPublished } from '../queries/publishedChapters';
 
 // A subquery is an index lookup per row. For a join the planner may hash every chapter of the catalogue.
-const selectProgress = createJsonQuery<ChapterProgress>(
+const selectProgress = createAuthenticatedRead<ChapterProgress>(
   'progress',
   `SELECT chapter_id AS "chapterId", (SELECT routine_id FROM chapters WHERE id = chapter_id) AS "routineId",
           stage, best_score AS "bestScore", highest_tempo AS "highestTempo",
           ${formatTimestampSql('updated_at')} AS "updatedAt"
-   FROM chapter_progress WHERE user_id = $1`,
+   FROM chapter_progress WHERE user_id = caller.user_id`,
 );
 
 /** Merges by maximum. `updatedAt` is capped at the server's time, in case the device's clock is ahead. */
@@ -33,9 +34,7 @@ export async function saveProgress(
   );
 }
 
-export async function listProgress(
-  { readPool }: ServerContext,
-  userId: string,
-): Promise<Json<ChapterProgress[]>> {
-  return joinJsonArray(await selectProgress(readPool, [userId]));
+export async function listProgress(context: ServerContext, token: string): Promise<Json<ChapterProgress[]>> {
+  const { rows } = await selectProgress(context, token);
+  return joinJsonArray(rows);
 }

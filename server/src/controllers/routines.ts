@@ -4,26 +4,27 @@ import type { ServerContext } from '../context';
 import { createNotFoundError } from '../HttpError';
 import { createExpiringMediaUrl } from '../media/mediaUrls';
 import { selectCataloguePage, selectRoutineDetail } from '../queries/catalogue';
-import { parseJson, type Json } from '../queries/jsonQuery';
+import { parseJson, type Json } from '../queries/json';
 import { createJsonPage, decodeCursor } from '../queries/keysetPaging';
 import { getEntitlement } from './entitlement';
 
 export async function listRoutines(
-  { readPool }: ServerContext,
+  context: ServerContext,
+  token: string,
   cursor?: string,
 ): Promise<Json<Page<Routine>>> {
-  const rows = await selectCataloguePage(readPool, decodeCursor(cursor));
+  const { rows } = await selectCataloguePage(context, token, decodeCursor(cursor));
   return createJsonPage(rows, CATALOGUE_PAGE_SIZE, ({ publishedAt, id }) => [publishedAt, id]);
 }
 
 export async function getRoutine(
   context: ServerContext,
-  userId: string,
+  token: string,
   routineId: string,
 ): Promise<RoutineDetail> {
-  const [row] = await selectRoutineDetail(context.readPool, [routineId]);
-  if (!row) throw createNotFoundError('Routine');
-  const routine = parseJson(row);
+  const { userId, rows } = await selectRoutineDetail(context, token, [routineId]);
+  if (rows.length === 0) throw createNotFoundError('Routine');
+  const routine = parseJson(rows[0]);
   const isPlayable = routine.isFree || (await getEntitlement(context, userId)).active;
   const joinedMedia = isPlayable ? routine.joinedMedia : null;
   const createUrl = (mediaId: string) => createExpiringMediaUrl(context.settings, mediaId);

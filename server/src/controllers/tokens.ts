@@ -3,19 +3,17 @@ import { TOKEN_IDLE_LIFETIME_DAYS } from '../config/limits';
 import type { ServerContext } from '../context';
 import { AuthToken } from '../models/AuthToken';
 import type { UserRecord } from '../models/User';
-import { createJsonQuery, parseJson } from '../queries/jsonQuery';
+import { createAuthenticatedRead } from '../queries/authenticatedRead';
+import { parseJson } from '../queries/json';
 import { generateToken, hashToken } from '../security/hashing';
 import { serializeUser } from './profile';
 
-const selectTokenUser = createJsonQuery<
-  Omit<UserRecord, 'createdAt'> & { createdAt: string; isRenewalDue: boolean }
->(
-  'tokenUser',
+const selectCaller = createAuthenticatedRead<Omit<UserRecord, 'createdAt'> & { createdAt: string }>(
+  'caller',
   `SELECT id, email, display_name AS "displayName", level, favourite_styles AS "favouriteStyles",
           weight_kg AS "weightKg", save_history AS "saveHistory", is_editor AS "isEditor",
-          created_at AS "createdAt", last_used_at < now() - interval '1 day' AS "isRenewalDue"
-   FROM auth_tokens JOIN users ON users.id = user_id
-   WHERE token_hash = $1 AND last_used_at > now() - interval '${TOKEN_IDLE_LIFETIME_DAYS} days'`,
+          created_at AS "createdAt"
+   FROM users WHERE id = caller.user_id`,
 );
 
 export async function issueToken(user: UserRecord): Promise<SignInResult> {
@@ -28,15 +26,9 @@ export async function revokeToken(token: string): Promise<void> {
   await AuthToken.destroy({ where: { tokenHash: hashToken(token) } });
 }
 
-export async function findUserByToken(
-  { readPool }: ServerContext,
-  token: string,
-): Promise<UserRecord | null> {
-  const tokenHash = hashToken(token);
-  const [row] = await selectTokenUser(readPool, [tokenHash]);
-  if (!row) return null;
-  const user = parseJson(row);
-  // Renewing once a day keeps a write off almost every request.
-  if (user.isRenewalDue) await AuthToken.update({ lastUsedAt: new Date() }, { where: { tokenHash } });
+/** Throws a 401 when `token` is unknown or expired. */
+export async function authenticateUser(context: ServerContext, token: string): Promise<UserRecord> {
+  const { rows } = await selectCaller(context, token);
+  const user = parseJson(rows[0]);
   return { ...user, createdAt: new Date(user.createdAt) };
 }

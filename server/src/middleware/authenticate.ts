@@ -1,6 +1,6 @@
 import type { Request, RequestHandler, Response } from 'express';
 import type { ServerContext } from '../context';
-import { findUserByToken } from '../controllers/tokens';
+import { authenticateUser } from '../controllers/tokens';
 import { HttpError } from '../HttpError';
 import type { UserRecord } from '../models/User';
 
@@ -10,9 +10,7 @@ export function getBearerToken(request: Request): string {
 
 export function requireUser(context: ServerContext): RequestHandler {
   return async (request, response, next) => {
-    const user = await findUserByToken(context, getBearerToken(request));
-    if (!user) throw new HttpError(401, 'unauthorized', 'A valid bearer token is required.');
-    response.locals.user = user;
+    response.locals.user = await authenticateUser(context, getBearerToken(request));
     next();
   };
 }

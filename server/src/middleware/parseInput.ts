@@ -1,4 +1,5 @@
 import { ArraySchema, ObjectSchema, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import { MAX_JSON_ARRAY_LENGTH } from '../config/limits';
 import { HttpError } from '../HttpError';
 
 function isObject(value: unknown): value is object {
@@ -12,6 +13,10 @@ function isObject(value: unknown): value is object {
 function matchStructure(schema: unknown, value: unknown, path: string): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (schema instanceof ArraySchema && Array.isArray(value)) {
+    // yup validates every item, and reports each, even when the array is too long.
+    if (value.length > MAX_JSON_ARRAY_LENGTH) {
+      throw new HttpError(413, 'tooLarge', `${path} has more than ${MAX_JSON_ARRAY_LENGTH} items.`);
+    }
     return value.map((item, index) => matchStructure(schema.innerType, item, `${path}[${index}]`));
   }
   if (schema instanceof ObjectSchema && isObject(value)) {

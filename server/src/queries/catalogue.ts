@@ -1,7 +1,8 @@
 import { CATALOGUE_PAGE_SIZE, type Chapter, type Routine } from '@glowstep/core/contract/routines';
 import { PUBLISHED_COVER_PATH } from '../media/mediaUrls';
 import type { JoinedMediaRecord } from '../models/Routine';
-import { createJsonQuery, formatTimestampSql } from './jsonQuery';
+import { createAuthenticatedRead } from './authenticatedRead';
+import { formatTimestampSql } from './json';
 
 interface ChapterRow extends Omit<Chapter, 'videoUrl' | 'poseTrackUrl'> {
   videoMediaId: string;
@@ -22,17 +23,17 @@ const ROUTINE_COLUMNS = `
   (SELECT coalesce(sum(end_ms - start_ms), 0) ${ROUTINE_CHAPTERS}) AS "durationMs",
   ARRAY(SELECT id ${ROUTINE_CHAPTERS} ORDER BY "order") AS "chapterIds"`;
 
-/** Parameters: the page key. */
-export const selectCataloguePage = createJsonQuery<Routine>(
+/** Values: the page key. */
+export const selectCataloguePage = createAuthenticatedRead<Routine>(
   'cataloguePage',
   `SELECT ${ROUTINE_COLUMNS} FROM routines
-   WHERE status = 'published' AND (published_at, id) < ($1, $2)
+   WHERE status = 'published' AND (published_at, id) < ($2, $3)
    ORDER BY published_at DESC, id DESC
    LIMIT ${CATALOGUE_PAGE_SIZE + 1}`,
 );
 
-/** Parameters: the routine's id. One statement, so that chapters and joined media come from one release. */
-export const selectRoutineDetail = createJsonQuery<RoutineDetailRow>(
+/** Values: the routine's id. One statement, so that chapters and joined media come from one release. */
+export const selectRoutineDetail = createAuthenticatedRead<RoutineDetailRow>(
   'routineDetail',
   `SELECT ${ROUTINE_COLUMNS}, joined_media AS "joinedMedia", (
      SELECT coalesce(json_agg(chapter ORDER BY "order"), '[]') FROM (
@@ -42,5 +43,5 @@ export const selectRoutineDetail = createJsonQuery<RoutineDetailRow>(
        ${ROUTINE_CHAPTERS}
      ) chapter
    ) AS chapters
-   FROM routines WHERE status = 'published' AND id = $1`,
+   FROM routines WHERE status = 'published' AND id = $2`,
 );

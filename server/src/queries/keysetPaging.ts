@@ -1,7 +1,7 @@
 import { idField, timestampField } from '@glowstep/core/contract/fields';
 import type { Page } from '@glowstep/core/contract/paging';
 import { HttpError } from '../HttpError';
-import { joinJsonArray, parseJson, type Json } from './jsonQuery';
+import { joinJsonArray, parseJson, type Json } from './json';
 
 /** The sort key of a list that is ordered by timestamp and id, both descending. */
 type PageKey = [timestamp: string, id: string];

@@ -140,6 +140,15 @@ test.each([
   expect(await response.json()).toMatchObject(ERROR_BODY);
 });
 
+test('an array past the length limit is refused before its items are validated', async () => {
+  const { api } = await server.createAccount();
+
+  await api
+    .patch('/profile')
+    .send({ favouriteStyles: Array(501).fill('waltz') })
+    .expect(413, { error: { code: 'tooLarge', message: 'favouriteStyles has more than 500 items.' } });
+});
+
 test.each([
   ['/routines/%E0%A4%A', 400],
   ['/covers/%00', 404],

@@ -29,6 +29,7 @@ test('an update changes the given fields and keeps the others', async () => {
 
 test.each([
   ['displayName', '  Mia \r\n Lee ', 'Mia Lee'],
+  ['displayName', 'e\u0301'.repeat(40), '\u00E9'.repeat(40)],
   ['displayName', '💃'.repeat(40), '💃'.repeat(40)],
   ['displayName', "$1 <b>'; --", "$1 <b>'; --"],
   ['weightKg', ' 62,5 ', 62.5],

@@ -22,15 +22,17 @@ export function createApiRouter(context: ServerContext): Router {
   router.use(createStudioUploadsRouter(context));
   router.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
+  // These authenticate themselves: their reads check the token in the statement that fetches the data.
+  router.use(createRoutinesRouter(context));
+  router.use(createSessionsRouter(context));
+  router.use(createProgressRouter(context));
+
   router.use(createHealthRouter(context));
   router.use(createMediaRouter(context));
   router.use(createAuthRouter(context));
   router.use(createPlatformSignInRouter(context));
 
   router.use(requireUser(context));
-  router.use(createRoutinesRouter(context));
-  router.use(createSessionsRouter(context));
-  router.use(createProgressRouter(context));
   router.use(createProfileRouter(context));
   router.use(createSubscriptionsRouter(context));
   router.use(createStudioRouter(context));

@@ -2,17 +2,17 @@ import { Router } from 'express';
 import { progressSchema } from '@glowstep/core/contract/progress';
 import type { ServerContext } from '../../context';
 import { listProgress, saveProgress } from '../../controllers/progress';
-import { getCurrentUser } from '../../middleware/authenticate';
+import { getBearerToken, getCurrentUser, requireUser } from '../../middleware/authenticate';
 import { parseInput } from '../../middleware/parseInput';
 
 export function createProgressRouter(context: ServerContext): Router {
   const router = Router();
 
-  router.get('/progress', async (_request, response) => {
-    response.type('json').end(await listProgress(context, getCurrentUser(response).id));
+  router.get('/progress', async (request, response) => {
+    response.type('json').end(await listProgress(context, getBearerToken(request)));
   });
 
-  router.post('/progress', async (request, response) => {
+  router.post('/progress', requireUser(context), async (request, response) => {
     await saveProgress(context, getCurrentUser(response).id, parseInput(progressSchema, request.body));
     response.status(204).end();
   });

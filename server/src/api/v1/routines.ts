@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { pageQuerySchema } from '@glowstep/core/contract/paging';
 import type { ServerContext } from '../../context';
 import { getRoutine, listRoutines } from '../../controllers/routines';
-import { getCurrentUser } from '../../middleware/authenticate';
+import { getBearerToken } from '../../middleware/authenticate';
 import { parseId } from '../../middleware/parseId';
 import { parseInput } from '../../middleware/parseInput';
 
@@ -11,13 +11,13 @@ export function createRoutinesRouter(context: ServerContext): Router {
 
   router.get('/routines', async (request, response) => {
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    const page = await listRoutines(context, cursor);
+    const page = await listRoutines(context, getBearerToken(request), cursor);
     // The catalogue holds nothing personal, so a client may keep a page and revalidate it by its ETag.
     response.set('Cache-Control', 'private, no-cache').type('json').send(page);
   });
 
   router.get('/routines/:routineId', async (request, response) => {
-    response.json(await getRoutine(context, getCurrentUser(response).id, parseId(request.params.routineId)));
+    response.json(await getRoutine(context, getBearerToken(request), parseId(request.params.routineId)));
   });
 
   return router;
