@@ -6,7 +6,7 @@ import { formatDuration } from '../locales/formatDuration';
 import { onDeviceTipService } from './onDeviceTipService';
 import type { TipService } from './TipService';
 
-export interface TipText {
+interface TipText {
   headline: string;
   hint: string | null;
   /** `headline` and `hint` as one text of at most 120 characters, to store or to speak. */

@@ -6,7 +6,7 @@ const DEBOUNCE_MS = 500;
 /** Hysteresis: once she fits, standing on a limit does not bring a hint back. */
 const FITTED_SLACK = 0.1;
 
-export interface FramingMonitor {
+interface FramingMonitor {
   /** Returns the hint to show, or null when she fits. `capturedAtMs` is real time. */
   addPose(capturedAtMs: number, pose: Pose | null, frameSize: Size): FramingHint | null;
 }

@@ -26,7 +26,7 @@ const SMOOTHING_MS = 67;
 /** Poses taken before the music starts, to give the waiting phantom her build. */
 const INITIAL_BUILD_POSE_COUNT = 30;
 
-export interface LivePose {
+interface LivePose {
   /** Hip-centred, in torso lengths. */
   skeleton: Skeleton;
   tMs: number;
@@ -35,7 +35,7 @@ export interface LivePose {
   playedMs: number;
 }
 
-export interface LiveMatcher {
+interface LiveMatcher {
   /** Null where the guide lacks the frame. */
   matchPose(pose: LivePose): JointMatches | null;
   applyBuild(guide: Skeleton): Skeleton;

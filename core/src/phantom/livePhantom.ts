@@ -39,7 +39,7 @@ export interface PhantomFrame {
   frameSize: Size;
 }
 
-export interface LivePhantom {
+interface LivePhantom {
   /** Call for every camera sample, also while paused. `tMs` is the video time at capture. */
   addPose(tMs: number, pose: Pose | null, frameSize: Size, tempo: number): void;
   /** Null before the first camera sample, and where the guide shows nobody. */

@@ -7,7 +7,7 @@ import { getTorso, type Skeleton } from '../scoring/skeleton';
 const TYPICAL_LEG_LENGTH = 1.6;
 
 /** Where a dancer stands and how large she appears, in pixels. */
-export interface Anchor {
+interface Anchor {
   /** On the floor, under the hips. */
   position: Point;
   torsoLength: number;

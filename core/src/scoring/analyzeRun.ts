@@ -15,13 +15,13 @@ import { createStyleFit } from './styleFit';
 import { getFrameIndex } from './timeline';
 import type { NoScoreReason, RunResult } from './types';
 
-export interface RunConditions {
+interface RunConditions {
   range: TimeRange;
   tempo: number;
   beatGrid: BeatGrid;
 }
 
-export type RunAnalysis = Omit<RunResult, 'score' | 'isPassed' | 'reason'> & { score: number };
+type RunAnalysis = Omit<RunResult, 'score' | 'isPassed' | 'reason'> & { score: number };
 
 /** Fits the guide to the learner, applies the formula and explains the number, or says why there is none. */
 export function analyzeRun(

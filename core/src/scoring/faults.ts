@@ -20,7 +20,7 @@ const MIN_TIMING_CORRELATION = 0.6;
 /** A low camera alone shifts a wrist's height by less than this many torso lengths. */
 const MIN_HEIGHT_GAP = 0.2;
 
-export interface FaultInput {
+interface FaultInput {
   /** With the guide before its style fit, which hides faults of height and size. */
   run: Run;
   frames: ComparedFrame[];

@@ -4,7 +4,7 @@ import { getGuideTimeline } from './guideTimeline';
 import { MAX_UNCOUNTED_SHARE } from './matchScore';
 import { getFrameSpan } from './timeline';
 
-export interface GuideCoverage {
+interface GuideCoverage {
   /** The share of the range, 0–1, in which the guide shows a whole body. */
   share: number;
   isScorable: boolean;

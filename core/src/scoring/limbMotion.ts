@@ -74,7 +74,7 @@ export function getMovementRatio({ learnerVariance, guideVariance }: LimbMotion)
   return guideVariance > 0 ? Math.sqrt(learnerVariance / guideVariance) : 1;
 }
 
-export interface LagMatch {
+interface LagMatch {
   lag: number;
   correlation: number;
 }

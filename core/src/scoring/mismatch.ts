@@ -8,12 +8,11 @@ import {
   RESTING_VARIANCE,
   type LimbMotion,
 } from './limbMotion';
-import { ARMS, LEGS, LIMBS } from './limbs';
+import { ARMS, LEGS, LIMBS, type Limb } from './limbs';
 import { MATCH_TOLERANCE } from './matchScore';
 import { mapGuide, type Run } from './run';
 import { mirrorSkeleton } from './skeleton';
-import { findMaxBy, listIntegers } from './statistics';
-import { MAX_SIZE_RATIO } from './styleFit';
+import { findMaxBy, listIntegers, sumBy } from './statistics';
 import type { Mismatch } from './types';
 
 /** By this much another reading of the run must correlate better to be believed. */
@@ -21,8 +20,9 @@ const CLEAR_CORRELATION_GAIN = 0.15;
 /** Beside a big dance, fidgeting also counts as rest: these are shares of the guide's movement. */
 const MAX_STANDING_RATIO = 0.3;
 const MAX_RESTING_RATIO = 0.65;
-/** A limb that reproduces less than this share of the guide's moves is not dancing them. */
-const MIN_DANCING_SLOPE = 0.24;
+/** Limbs dance the guide's moves if they reproduce this share of them, or correlate this well. */
+const MIN_DANCING_SLOPE = 0.26;
+const MIN_DANCING_CORRELATION = 0.5;
 /** A side of the body that moves more than this share of the guide's is not marking. */
 const MAX_MARKING_RATIO = 0.78;
 /** Stops are found in windows of one second. */
@@ -30,7 +30,7 @@ const STOP_WINDOW_FRAMES = 30;
 const MAX_STOPPED_SHARE = 1 / 3;
 const SIDES = ARMS.map((arm, index) => [arm, LEGS[index]]);
 
-export interface MismatchInput {
+interface MismatchInput {
   /** With the guide in the learner's build. */
   run: Run;
   /** With the guide in its own build: arms kept bent towards the camera would pass for short arms. */
@@ -106,18 +106,22 @@ function isResting(motion: LimbMotion): boolean {
   return (
     isNearlyStill(motion, MAX_RESTING_RATIO) &&
     motion.covariance <= MIN_DANCING_SLOPE * motion.guideVariance &&
+    getCorrelation(motion) < MIN_DANCING_CORRELATION &&
     motion.squaredError > (2 * MATCH_TOLERANCE) ** 2
   );
 }
 
 /** Both sides must be small; one small limb is a matter for a tip. */
 function isMarking(run: Run, lag: number): boolean {
-  const motion = measureMotion(run, LIMBS, lag);
+  const dancingLimbs = LIMBS.filter((limb) => isGuideMoving(measureMotion(run, [limb], lag)));
+  const sides = SIDES.map((side) => side.filter((limb) => dancingLimbs.includes(limb)));
+  const getMeanRatio = (limbs: Limb[]) =>
+    sumBy(limbs, (limb) => getMovementRatio(measureMotion(run, [limb], lag)) / limbs.length);
   // Marking is the right shapes made small, so the limit falls with the correlation.
-  const maxRatio = Math.min(1 / MAX_SIZE_RATIO, MAX_MARKING_RATIO * getCorrelation(motion));
+  const maxRatio = MAX_MARKING_RATIO * getCorrelation(measureMotion(run, LIMBS, lag));
   return (
-    isGuideMoving(motion) &&
-    getMovementRatio(motion) < maxRatio &&
-    SIDES.every((side) => getMovementRatio(measureMotion(run, side, lag)) < MAX_MARKING_RATIO)
+    dancingLimbs.length > 0 &&
+    getMeanRatio(dancingLimbs) < maxRatio &&
+    sides.every((side) => getMeanRatio(side) < MAX_MARKING_RATIO)
   );
 }

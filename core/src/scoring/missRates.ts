@@ -15,6 +15,7 @@ export function getMissRate(frames: ComparedFrame[], joints: number[]): number {
   return missCount / Math.max(1, comparedCount);
 }
 
+/** Among equals, the joint further down a limb. */
 export function findWorstJoint(frames: ComparedFrame[]): JointName | null {
   const missRates = JOINT_NAMES.map((_, joint) => getMissRate(frames, [joint]));
   const worstRate = Math.max(...missRates);

@@ -20,7 +20,7 @@ export interface RunScorerOptions {
   range?: TimeRange;
 }
 
-export interface RunScorer {
+interface RunScorer {
   /** `tMs` is the video time at capture. Poses outside the range, or at a repeated `tMs`, are ignored. */
   addPose(tMs: number, pose: Pose | null, frameSize: Size): void;
   finish(): RunResult;

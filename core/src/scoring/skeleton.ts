@@ -7,7 +7,7 @@ export type Skeleton = (Point | null)[];
 
 export const MIN_VISIBLE_JOINTS = 8;
 
-export interface Torso {
+interface Torso {
   hipCenter: Point;
   shoulderCenter: Point;
   length: number;

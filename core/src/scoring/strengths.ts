@@ -22,7 +22,7 @@ const MAX_LAG_MS = 200;
 const MIN_FULL_SIZE_RATIO = 0.9;
 const MIN_PASSAGE_SCORE = 80;
 
-export interface StrengthInput {
+interface StrengthInput {
   run: Run;
   lag: number;
   tempo: number;

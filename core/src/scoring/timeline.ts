@@ -18,7 +18,7 @@ const TORSO_RADIUS = 45;
 /** Hip-centred, smoothed skeletons in torso lengths, one per `FRAME_MS`; null where no whole body was seen. */
 export type Timeline = (Skeleton | null)[];
 
-export interface TimelineRecorder {
+interface TimelineRecorder {
   /** `skeleton` is in pixels. A `tMs` that does not advance is ignored; a seek back records over. */
   addSkeleton(tMs: number, skeleton: Skeleton): void;
   finish(): Timeline;
