@@ -8,7 +8,6 @@ const BUILD_TIMEOUT_MS = 15 * 60_000;
 /** Points `baseURL` and `signInAsNewLearner` at `npm start`, serving the output of `npm run build`. */
 export const test = devTest.extend<object, { production: Deployment }>({
   production: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const deployment = await startDeployment(await requestProductionBuild());
       await provide(deployment);

@@ -1,5 +1,4 @@
 import type { SignInResult } from '@glowstep/core/contract/auth';
-import { TOKEN_IDLE_LIFETIME_DAYS } from '../config/limits';
 import type { ServerContext } from '../context';
 import { AuthToken } from '../models/AuthToken';
 import type { UserRecord } from '../models/User';
