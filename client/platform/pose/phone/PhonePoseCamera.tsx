@@ -10,6 +10,9 @@ interface PhonePoseCameraProps extends PoseCameraProps {
   modelSelector: ModelSelector<TfliteModel>;
 }
 
+/** 4:3, as Android's preview is, so that joints line up with it. On iOS this is also the preview's resolution. */
+const FRAME_RESOLUTION = Platform.OS === 'ios' ? CommonResolutions.HD_4_3 : CommonResolutions.VGA_4_3;
+
 /** Frames that arrive while the model runs are dropped by design; without a listener, iOS logs each one. */
 function ignoreDroppedFrame(): void {}
 
@@ -28,17 +31,17 @@ function useFrameProcessor({ modelSelector, onSample, onFailure, getPlayback }: 
       if (isTracking) setProcessFrame(() => processor);
     }
 
-    function handleModelFailure(): void {
+    function handleModelFailure(cause: unknown): void {
       if (!isTracking) return;
       isTracking = false;
       setProcessFrame(undefined);
       modelSelector.discardModel();
-      emitFailure('model');
+      emitFailure('model', cause);
     }
 
     function handleResult(result: FrameResult): void {
       if (!isTracking) return;
-      if ('error' in result) return handleModelFailure();
+      if ('error' in result) return handleModelFailure(result.error);
       emitSample(result.sample);
       const liteModel = result.sample.pose && modelSelector.recordFrame(result.processingMs, isRunActive());
       if (liteModel) attachModel(liteModel);
@@ -56,7 +59,7 @@ function useFrameProcessor({ modelSelector, onSample, onFailure, getPlayback }: 
 export function PhonePoseCamera(props: PhonePoseCameraProps) {
   const frameOutput = useFrameOutput({
     pixelFormat: 'rgb',
-    targetResolution: CommonResolutions.VGA_4_3,
+    targetResolution: FRAME_RESOLUTION,
     enablePhysicalBufferRotation: true,
     onFrame: useFrameProcessor(props),
     onFrameDropped: ignoreDroppedFrame,
@@ -73,7 +76,7 @@ export function PhonePoseCamera(props: PhonePoseCameraProps) {
       mirrorMode="on"
       resizeMode="cover"
       implementationMode="compatible"
-      onError={() => props.onFailure('camera')}
+      onError={(error) => props.onFailure('camera', error)}
     />
   );
 }

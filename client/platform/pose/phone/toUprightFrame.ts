@@ -6,7 +6,7 @@ import {
   type PixelFrame,
 } from '@glowstep/core/pose/pixelFrame';
 
-/** The clockwise quarter turns that undo each `Frame.orientation`. */
+/** The clockwise quarter turns that undo each `Frame.orientation`, which is `up` except while the phone turns. */
 const QUARTER_TURN_COUNTS = { up: 0, left: 1, down: 2, right: 3 };
 
 /** An upright, unmirrored view of a frame from a camera with `mirrorMode="on"`. It dies with the frame. */
