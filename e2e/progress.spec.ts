@@ -7,7 +7,7 @@ test.use({ timezoneId: 'UTC' });
 function insertDailySessions(server, userId: string, dayCount: number) {
   return server.query(
     `INSERT INTO sessions (user_id, id, chapter_id, mode, tempo, duration_sec, score, started_at, tips)
-     SELECT $1, gen_random_uuid(), $2, 'move', 1, 300, days_ago, now() - days_ago * interval '24 hours', '{}'
+     SELECT $1, gen_random_uuid(), $2, 'move', 1, 300, days_ago % 100, now() - days_ago * interval '24 hours', '{}'
      FROM generate_series(0, $3::int - 1) AS days_ago`,
     [userId, FREE_ROUTINE.chapters[0].id, dayCount],
   );

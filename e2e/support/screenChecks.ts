@@ -3,6 +3,11 @@ import type { Page } from '@playwright/test';
 
 /** Axe's serious and critical findings on the current screen. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  // A theme change is applied in the next frame, and must not land in the middle of the analysis.
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 2000 }))),
+  );
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

@@ -16,7 +16,7 @@ function Cell({ onLayout, ...viewProps }: ViewProps) {
   return <View {...viewProps} onLayout={(event) => currentHandler.current?.(event)} />;
 }
 
-/** FlashList with the app's defaults. */
+/** FlashList with the app's defaults. It changes its layout while rendering, so never update `data` in a transition. */
 export function RecyclingList<Item extends { id: string }>(listProps: FlashListProps<Item>) {
   return (
     <FlashList

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { filterRoutines } from '@glowstep/core/catalogue/filterRoutines';
@@ -28,9 +28,8 @@ function FilteredCatalogue({ catalogue }: { catalogue: Routine[] }) {
   const { t } = useTranslation(['catalogue', 'common']);
   const navigation = useNavigation<ExploreProps['navigation']>();
   const styles = useRoute<ExploreProps['route']>().params?.styles ?? NO_STYLES;
-  const [typedText, setTypedText] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [difficulty, setDifficulty] = useState<Difficulty | null>(null);
-  const searchText = useDeferredValue(typedText);
   const routines = useMemo(
     () => filterRoutines(catalogue, { searchText, styles, difficulty }),
     [catalogue, searchText, styles, difficulty],
@@ -41,7 +40,7 @@ function FilteredCatalogue({ catalogue }: { catalogue: Routine[] }) {
   }
 
   function clearFilters() {
-    setTypedText('');
+    setSearchText('');
     setDifficulty(null);
     setStyles([]);
   }
@@ -54,13 +53,13 @@ function FilteredCatalogue({ catalogue }: { catalogue: Routine[] }) {
         isLabelHidden
         placeholder={t('explore.search')}
         icon="search"
-        value={typedText}
-        onChangeText={setTypedText}
+        value={searchText}
+        onChangeText={setSearchText}
         autoCorrect={false}
         enterKeyHint="search"
         trailing={
-          typedText ? (
-            <IconButton icon="close" label={t('explore.clearSearch')} onPress={() => setTypedText('')} />
+          searchText ? (
+            <IconButton icon="close" label={t('explore.clearSearch')} onPress={() => setSearchText('')} />
           ) : null
         }
         className="max-w-[608px]"
