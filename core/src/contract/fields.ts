@@ -63,10 +63,9 @@ export function createEnumField<Value extends string>(values: readonly Value[]) 
   return string<Value>().oneOf(values).required(createMessage('required'));
 }
 
-export const idField = string()
-  .lowercase()
-  .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
-  .required(createMessage('required'));
+export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
+export const idField = string().lowercase().matches(ID_PATTERN).required(createMessage('required'));
 
 /** An ISO 8601 instant in UTC, exactly as `Date.prototype.toISOString` writes it. */
 export const timestampField = string()
