@@ -3,10 +3,7 @@ import { createMessage } from './fields';
 
 /** Reads seconds ("68,5") or minutes and seconds ("1:08.5"). */
 function parseTimeText(text: string): number | null {
-  const normalized = text
-    .replace(/\s*:\s*/, ':')
-    .replace(',', '.')
-    .trim();
+  const normalized = text.replace(',', '.').trim();
   if (normalized === '') return null;
   if (!/^(\d+:[0-5]\d|\d+|(?=\.\d))(\.\d*)?$/.test(normalized)) return NaN;
   const seconds = normalized.split(':').reduce((total, part) => total * 60 + Number(part), 0);

@@ -100,7 +100,7 @@ async function renderVideo(
 async function renderTrack(
   mediaDirectory: string,
   segments: Segment[],
-  { fps, ranges }: OutputFormat,
+  { fps, ranges, durationMs }: OutputFormat,
 ): Promise<PoseTrack> {
   const fileByMediaId: Record<string, PoseTrackFile> = {};
   for (const { track } of segments) {
@@ -110,10 +110,12 @@ async function renderTrack(
   }
   const placements = segments.map(({ startMs, video, track }, index) => {
     const trackStartMs = snapToFrame(startMs, video.fps) - snapToFrame(track.offsetMs, video.fps);
+    const outputStartMs = snapToFrame(ranges[index].startMs, fps);
     return {
-      ...ranges[index],
+      startMs: outputStartMs,
+      endMs: Math.min(snapToFrame(ranges[index].endMs, fps), durationMs),
       track: { width: video.width, height: video.height, ...fileByMediaId[track.mediaId] },
-      shiftMs: snapToFrame(ranges[index].startMs, fps) - trackStartMs,
+      shiftMs: outputStartMs - trackStartMs,
     };
   });
   return joinTracks(placements);

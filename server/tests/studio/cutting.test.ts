@@ -29,7 +29,7 @@ describe('a routine video', () => {
   it('is cut and joined in timeline order, with every pose on its frame', async () => {
     const editor = await createCutRoutine([
       [8470, 13_470],
-      [1230, 6230],
+      [1230, 6260],
     ]);
     await editor.applyChange('post', '/publish');
 
@@ -38,8 +38,8 @@ describe('a routine video', () => {
     await expectSourceFrames(chapters[1], listIntegers(12, 61));
     await expectSourceFrames(joinedMedia, [...listIntegers(12, 61), ...listIntegers(85, 134)]);
     expect(joinedMedia.segments).toEqual([
-      { chapterId: chapters[1].id, startMs: 0, endMs: 5000 },
-      { chapterId: chapters[0].id, startMs: 5000, endMs: 10_000 },
+      { chapterId: chapters[1].id, startMs: 0, endMs: 5030 },
+      { chapterId: chapters[0].id, startMs: 5030, endMs: 10_030 },
     ]);
   });
 
