@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { JOINT_NAMES } from '@glowstep/core/pose/joints';
 import { INPUT_WIDTHS } from '@glowstep/core/pose/model';
 import { SEARCH_CROP_COUNT } from '@glowstep/core/pose/searchCrops';
@@ -62,6 +63,9 @@ export async function trackVideo(
     { ...getDecodedSize(video), fps },
     { timeoutMs, signal },
   )) {
+    // Buffered frames arrive without any I/O, which would starve timers and signal handlers.
+    await setImmediate();
+    signal?.throwIfAborted();
     const tMs = Math.round((frames.length * 1000) / fps);
     let pose: Pose | null = null;
     for (let searchCount = 0; !pose && searchCount < maxSearchCount; searchCount++) {
