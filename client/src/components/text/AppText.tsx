@@ -44,7 +44,7 @@ export function AppText({
       maxFontSizeMultiplier={2}
       {...VARIANT_PROPS[variant]}
       {...textProps}
-      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: palette[color] }, style]}
     />
   );
