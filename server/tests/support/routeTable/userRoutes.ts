@@ -22,6 +22,10 @@ export const USER_ROUTES = {
     createInput: ({ lockedChapter }) => ({ params: { routineId: lockedChapter.routineId } }),
   },
   'GET /sessions': { status: 200, createInput: () => ({ query: PAGE_QUERY }) },
+  'GET /sessions/durations': {
+    status: 200,
+    createInput: ({ session }) => ({ query: { before: session.startedAt } }),
+  },
   'POST /sessions': { status: 204, createInput: ({ session }) => ({ body: { ...session, score: 100 } }) },
   'DELETE /sessions': {
     status: 204,
