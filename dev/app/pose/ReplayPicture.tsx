@@ -7,12 +7,13 @@ import { FIGURE_PARTS, type FigurePath } from './figurePaths';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function FigurePartPath({ figure, index }: { figure: SharedValue<FigurePath[]>; index: number }) {
+  const { color, isFilled } = FIGURE_PARTS[index];
   const animatedProps = useAnimatedProps(() => ({ ...figure.get()[index] }));
   return (
     <AnimatedPath
       animatedProps={animatedProps}
-      fill="none"
-      stroke={FIGURE_PARTS[index].color}
+      fill={isFilled ? color : 'none'}
+      stroke={color}
       strokeLinecap="round"
       strokeLinejoin="round"
     />

@@ -5,6 +5,7 @@ interface FigurePart {
   color: string;
   /** In torso lengths. */
   thickness: number;
+  isFilled?: boolean;
   /** Each chain lists the joint indices of one line. */
   chains: number[][];
 }
@@ -25,11 +26,9 @@ export const FIGURE_PARTS: FigurePart[] = [
   },
   {
     color: '#8E6BBF',
-    thickness: 0.3,
-    chains: [
-      [leftHip, leftShoulder, rightShoulder, rightHip, leftHip, rightShoulder],
-      [leftShoulder, rightHip],
-    ],
+    thickness: 0.22,
+    isFilled: true,
+    chains: [[leftHip, leftShoulder, rightShoulder, rightHip, leftHip]],
   },
   { color: '#3A2A24', thickness: 0.52, chains: [[nose, nose]] },
   { color: '#C68B67', thickness: 0.4, chains: [[nose, nose]] },

@@ -11,8 +11,8 @@ interface Miss {
 
 /** In the order in which they are added as the score falls. The scorer fits left and right together. */
 export const LIMB_MISSES: Miss[] = [
-  { jointIndex: JOINT.leftWrist, x: 0, y: 1.1 },
-  { jointIndex: JOINT.rightWrist, x: 0, y: 1.1 },
+  { jointIndex: JOINT.leftWrist, x: 0, y: 0.95 },
+  { jointIndex: JOINT.rightWrist, x: 0, y: 0.95 },
   { jointIndex: JOINT.leftAnkle, x: 0, y: -0.9 },
   { jointIndex: JOINT.rightAnkle, x: 0, y: -0.9 },
   { jointIndex: JOINT.leftKnee, x: 0.5, y: -0.5 },
@@ -20,6 +20,8 @@ export const LIMB_MISSES: Miss[] = [
   { jointIndex: JOINT.leftElbow, x: 0, y: 0.8 },
   { jointIndex: JOINT.rightElbow, x: 0, y: 0.8 },
 ];
+/** Her legs miss only when the head cannot make up the remainder, so that a passing run keeps its feet down. */
+const LIMB_MISS_COUNTS = [8, 6, 2, 0];
 export const LEFT_ARM_MISSES: Miss[] = [
   { jointIndex: JOINT.leftWrist, x: 0, y: 0.6 },
   { jointIndex: JOINT.leftElbow, x: 0, y: 0.35 },
@@ -41,7 +43,8 @@ export function applyMisses(skeleton: Skeleton, misses: Miss[]): Skeleton {
  */
 export function getMissesForScore(score: number, runFraction: number): Miss[] {
   const meanMissCount = (1 - score / 100) * JOINT_COUNT;
-  const limbMisses = LIMB_MISSES.slice(0, 2 * Math.floor(meanMissCount / 2));
+  const limbMissCount = LIMB_MISS_COUNTS.find((count) => count <= meanMissCount);
+  const limbMisses = LIMB_MISSES.slice(0, limbMissCount);
   const headFraction = (meanMissCount - limbMisses.length) / HEAD_JOINTS.length;
   if (runFraction >= headFraction) return limbMisses;
   // It circles once around its place, because the scorer partly forgives a constant offset.

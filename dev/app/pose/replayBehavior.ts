@@ -8,7 +8,7 @@ export type Stance = 'stand' | 'oneHand' | 'bothHands';
 
 /** What the replayed learner does. */
 export interface ReplayBehavior {
-  /** The score of a whole run, from 30 to 100. She loses points with her arms first. */
+  /** The score of a whole run, from 30 to 100. Below 65 it can be off by a point or two. */
   score: number;
   /** A passage, in video time, in which her arms and legs all miss. */
   poorRange: TimeRange | null;
