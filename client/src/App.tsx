@@ -3,6 +3,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/toast/ToastHost';
+import { ErrorBoundary } from './errors/ErrorBoundary';
 import type { Adapters } from './interfaces/Adapters';
 import { initializeI18n } from './locales/i18n';
 import { loadPreferences } from './preferences/preferences';
@@ -40,10 +41,12 @@ export function App({ adapters, children }: AppProps) {
     <AdaptersContext value={adapters}>
       <SafeAreaProvider onLayout={() => void hideAsync()}>
         <AppTheme>
-          <AccountProvider>
-            <RootNavigator />
-            {children}
-          </AccountProvider>
+          <ErrorBoundary crashReporter={adapters.crashReporter}>
+            <AccountProvider>
+              <RootNavigator />
+              {children}
+            </AccountProvider>
+          </ErrorBoundary>
           <ToastHost />
         </AppTheme>
       </SafeAreaProvider>

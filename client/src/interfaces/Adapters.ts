@@ -1,5 +1,6 @@
 import type { BillingProvider } from './Billing';
 import type { Connectivity } from './Connectivity';
+import type { CrashReporter } from './CrashReporter';
 import type { FileUploader } from './FileUploader';
 import type { MediaStore } from './MediaStore';
 import type { PlatformSignIn } from './PlatformSignIn';
@@ -11,6 +12,7 @@ export interface Adapters {
   apiOrigin: string;
   billing: BillingProvider;
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
   fileUploader: FileUploader;
   mediaStore: MediaStore;
   platformSignIn: PlatformSignIn;
