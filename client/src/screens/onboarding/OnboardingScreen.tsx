@@ -1,7 +1,7 @@
 import { FormikProvider, useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { profileSchema } from '@glowstep/core/contract/profile';
 import { Button } from '../../components/buttons/Button';
 import { Screen } from '../../components/layout/Screen';
@@ -31,6 +31,16 @@ export function OnboardingScreen() {
     validate: useFormValidator(onboardingSchema),
     onSubmit: (values) => updateProfile.mutate(onboardingSchema.cast(values)),
   });
+
+  // Both steps share one route, so Android's Back would otherwise leave the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || stepIndex === LEVEL_STEP) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(LEVEL_STEP);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
 
   function selectStep(index: number) {
     void form.setFieldTouched('displayName');
