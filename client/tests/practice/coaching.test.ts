@@ -117,3 +117,26 @@ describe('a drill', () => {
     expect(getState()).toMatchObject({ tempo: 1, loop: null, runKind: 'whole' });
   });
 });
+
+describe.each([0.5, 1])('a run from memory at %f×', (tempo) => {
+  function danceUntilGuideIsHidden() {
+    const practice = startPractice({ mode: 'memory' });
+    practice.send.setTempo(tempo);
+    practice.startRun();
+    practice.advanceUntil(({ isGuideHidden }) => isGuideHidden);
+    return practice;
+  }
+
+  test('keeps the guide hidden while she has the dance', () => {
+    const { getState, finishRun } = danceUntilGuideIsHidden();
+    finishRun();
+    expect(getState().hasGuideReturned).toBe(false);
+  });
+
+  test('brings the guide back within four beats when she stops', () => {
+    const { guide, learner, getState, advanceBy } = danceUntilGuideIsHidden();
+    learner.getPose = () => guide.frames[0].pts;
+    advanceBy(2000 / tempo);
+    expect(getState().isGuideHidden).toBe(false);
+  });
+});

@@ -1,21 +1,13 @@
-import type { RunResult } from '../scoring/types';
 import type { TimeRange } from '../timing/types';
 import { getSegmentAt } from './clip';
 import type { Action, Drill, PracticeState } from './practiceState';
 import { resetRun, restartRun, startPlayback } from './runSteps';
-import { getWeightedScore } from './runSummary';
+import { getPassageScore } from './runSummary';
 
 const LEAD_IN_BEATS = 2;
 
 function getLeadInMs({ clip }: PracticeState, passage: TimeRange): number {
   return Math.round(LEAD_IN_BEATS * getSegmentAt(clip, passage.startMs).beatMs);
-}
-
-function getPassageScore(results: RunResult[], passage: TimeRange): number | null {
-  const beats = results.flatMap(({ beatScores }) => beatScores);
-  return getWeightedScore(
-    beats.filter(({ startMs, endMs }) => endMs > passage.startMs && startMs < passage.endMs),
-  );
 }
 
 /** Loops `range` of the run on the Results sheet at `tempo`, with a lead-in, and scores each lap. */

@@ -80,8 +80,8 @@ export interface PracticeState {
   isGuideHidden: boolean;
   hasGuideReturned: boolean;
   sessions: PracticeSession[];
-  /** The real time played since the routine was opened. */
-  workout: { key: string | null; playedMs: number };
+  /** The real time played, and the runs finished, since the routine was opened. */
+  workout: { key: string | null; playedMs: number; runCount: number };
 }
 
 /** The second parameter of a transition, in the shape of a Redux action. */
@@ -112,5 +112,5 @@ export const INITIAL_PRACTICE_STATE: PracticeState = {
   isGuideHidden: false,
   hasGuideReturned: false,
   sessions: [],
-  workout: { key: null, playedMs: 0 },
+  workout: { key: null, playedMs: 0, runCount: 0 },
 };

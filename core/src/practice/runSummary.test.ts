@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { summarizeRun } from './runSummary';
+import { selectDrillPassage, summarizeRun } from './runSummary';
 
 const CLIP = {
   durationMs: 40_000,
@@ -28,4 +28,11 @@ test('a chapter danced out of view leaves no overall score, and gives the reason
 
 test('a chapter without a guide is left out of the overall score', () => {
   expect(summarizeRun(CLIP, [{ score: null, reason: 'noGuide' }, { score: 95 }]).score).toBe(95);
+});
+
+test('the weakest passage can lie in the better chapter', () => {
+  const createResult = (score, passage) => ({ score, weakestPassage: passage, beatScores: [passage] });
+  const weakPassage = { startMs: 12_000, endMs: 14_000, score: 20 };
+  const results = [createResult(71, { startMs: 0, endMs: 2000, score: 65 }), createResult(87, weakPassage)];
+  expect(selectDrillPassage(results)).toBe(weakPassage);
 });

@@ -18,7 +18,7 @@ export interface RunSummary {
 }
 
 /** The mean of the scored `ranges`, weighted by their lengths; null when none has a score. */
-export function getWeightedScore(ranges: (TimeRange & { score: number | null })[]): number | null {
+function getWeightedScore(ranges: (TimeRange & { score: number | null })[]): number | null {
   let weightedSum = 0;
   let scoredMs = 0;
   for (const { startMs, endMs, score } of ranges) {
@@ -27,6 +27,20 @@ export function getWeightedScore(ranges: (TimeRange & { score: number | null })[
     scoredMs += endMs - startMs;
   }
   return scoredMs > 0 ? Math.round(weightedSum / scoredMs) : null;
+}
+
+export function getPassageScore(results: RunResult[], passage: TimeRange): number | null {
+  const beats = results.flatMap(({ beatScores }) => beatScores);
+  return getWeightedScore(
+    beats.filter(({ startMs, endMs }) => endMs > passage.startMs && startMs < passage.endMs),
+  );
+}
+
+/** Of each chapter's weakest passage, the one with the lowest score; null when no passage needs work. */
+export function selectDrillPassage(results: RunResult[]): TimeRange | null {
+  const passages = results.flatMap(({ weakestPassage }) => weakestPassage ?? []);
+  const scores = passages.map((passage) => getPassageScore(results, passage) ?? 0);
+  return passages[scores.indexOf(Math.min(...scores))] ?? null;
 }
 
 /** Null for a practice run, which has no `results`. */

@@ -46,7 +46,7 @@ export function startVisit(state: PracticeState, { payload: visit }: Action<Visi
     seekCount: state.seekCount,
     runIndex: state.runIndex,
     framing: isSameClip && mode !== 'watch' ? state.framing : 'unknown',
-    workout: workoutKey === state.workout.key ? state.workout : { key: workoutKey, playedMs: 0 },
+    workout: workoutKey === state.workout.key ? state.workout : { key: workoutKey, playedMs: 0, runCount: 0 },
   };
   return mode === 'whole' ? { ...resetRun(visitState), phase: 'setup' } : restartRun(visitState);
 }
@@ -56,5 +56,11 @@ export function reachEnd(state: PracticeState, { payload: results }: Action<RunR
   if (state.drill) return finishLap(state, state.drill, results[0]?.score ?? null);
   if (state.loop || state.isRepeating) return startPlayback(resetRun(state));
   if (state.mode === 'watch') return { ...resetRun(state), phase: 'paused' };
-  return { ...state, phase: 'results', results, sessions: addRunToSessions(state, results) };
+  return {
+    ...state,
+    phase: 'results',
+    results,
+    sessions: addRunToSessions(state, results),
+    workout: { ...state.workout, runCount: state.workout.runCount + 1 },
+  };
 }

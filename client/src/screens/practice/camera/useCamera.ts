@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import type { PoseSourceFailure } from '../../../interfaces/PoseSource';
+import type { PoseCameraProps, PoseSourceFailure } from '../../../interfaces/PoseSource';
+import { useAdapters } from '../../../provider/AdaptersContext';
 import { useAppSelector } from '../../../store/hooks';
 import { practiceActions } from '../../../store/practiceSlice';
 import { useSkiaViews } from '../phantom/useSkiaViews';
@@ -10,17 +11,19 @@ export type CameraState =
   | { status: 'off' | 'asking' }
   | { status: 'denied'; retry: () => void }
   | { status: 'failed'; part: PoseSourceFailure | 'phantom'; retry: () => void }
-  | { status: 'ready'; reportFailure: (failure: PoseSourceFailure) => void };
+  | { status: 'ready'; reportFailure: PoseCameraProps['onFailure'] };
 
 /** Whether the camera may be shown, and if not, what stands in the way. */
 export function useCamera(): CameraState {
+  const { crashReporter } = useAdapters();
   const { sendAction } = useEngine();
   const isNeeded = useAppSelector(({ practice }) => practice.mode !== 'watch' && practice.phase !== 'setup');
   const { permission, askAgain } = useCameraPermission(isNeeded);
   const skiaViews = useSkiaViews();
   const [failure, setFailure] = useState<PoseSourceFailure | null>(null);
 
-  function reportFailure(newFailure: PoseSourceFailure): void {
+  function reportFailure(newFailure: PoseSourceFailure, cause?: unknown): void {
+    crashReporter.reportError(newFailure, cause);
     sendAction(practiceActions.interruptPlayback());
     setFailure(newFailure);
   }

@@ -1,10 +1,10 @@
-import { useEffectEvent, useLayoutEffect, type ComponentType } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import type { Size } from '@glowstep/core/pose/types';
 import { getCoverRect } from '@glowstep/core/practice/viewGeometry';
 import { useAppSelector } from '../../../store/hooks';
-import { GuideFade } from '../GuideFade';
+import { FADE_OUT_MS, GuideFade, useIsGuideHidden } from '../GuideFade';
 import { useEngine } from '../PracticeContext';
 import { createFigure, type Figure } from './figure';
 import type { PhantomProps } from './Phantom';
@@ -17,12 +17,18 @@ interface PhantomLayerProps extends Size {
 export function PhantomLayer({ Phantom, width, height }: PhantomLayerProps) {
   const { coach } = useEngine();
   const figure = useSharedValue<Figure | null>(null);
+  const isGuideHidden = useIsGuideHidden();
+  const lastShownAtMs = useRef(0);
   const isDrawn = useAppSelector(
     ({ practice }) => !practice.isProView && practice.phase !== 'framing' && practice.phase !== 'results',
   );
 
   const updateFigure = useEffectEvent(() => {
-    const frame = isDrawn ? coach.getPhantomFrame(Date.now()) : null;
+    const nowMs = Date.now();
+    if (!isGuideHidden) lastShownAtMs.current = nowMs;
+    // A browser does not throttle drawing to an invisible canvas, and stalls on the backlog when it shows again.
+    const hasFadedOut = nowMs - lastShownAtMs.current > FADE_OUT_MS;
+    const frame = isDrawn && !hasFadedOut ? coach.getPhantomFrame(nowMs) : null;
     figure.set(
       frame && createFigure(frame.points, frame.matches, getCoverRect(frame.frameSize, { width, height })),
     );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { selectDrillPassage } from '@glowstep/core/practice/runSummary';
 import { getDrillTempo } from '@glowstep/core/practice/tempos';
 import { PASSING_SCORE } from '@glowstep/core/scoring/runScorer';
 import type { BeatScore, RunResult } from '@glowstep/core/scoring/types';
@@ -45,7 +46,10 @@ function Bars({ beatScores }: Pick<RunResult, 'beatScores'>) {
 }
 
 /** The run beat by beat. When a passage needs work, one tap drills it. */
-export function BeatStrip({ beatScores, weakestPassage }: Pick<RunResult, 'beatScores' | 'weakestPassage'>) {
+export function BeatStrip() {
+  const results = usePracticeField('results');
+  const beatScores = results.flatMap((result) => result.beatScores);
+  const weakestPassage = selectDrillPassage(results);
   const { t } = useTranslation('practice');
   const { sendAction } = useEngine();
   const tempo = getDrillTempo(usePracticeField('tempo'));

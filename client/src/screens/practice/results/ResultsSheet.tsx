@@ -24,13 +24,15 @@ export function ResultsSheet() {
   const { data: skiaViews } = useSkiaViews();
   const mode = usePracticeField('mode');
   const tempo = usePracticeField('tempo');
+  const isFirstRun = usePracticeField('workout').runCount === 1;
   const summary = summarizeRun(usePracticeField('clip'), usePracticeField('results'));
   const isPassed = summary?.isPassed ?? false;
   const verdict = useVerdict(summary);
   const nextSteps = useNextSteps();
 
   useHandsFree(nextSteps);
-  useSpeech(verdict.spokenText);
+  // She cannot read the gestures' legend from across the room, so she hears it once.
+  useSpeech(isFirstRun ? `${verdict.spokenText}. ${t('results.gestures')}` : verdict.spokenText);
   useEffect(() => {
     if (isPassed) void notificationAsync(NotificationFeedbackType.Success);
   }, [isPassed]);

@@ -51,7 +51,8 @@ export function RunDetails({ summary, tips }: { summary: RunSummary | null; tips
   const chapterId = useChapterId();
   const mode = usePracticeField('mode');
   const chapters = summary?.chapters ?? [];
-  const isMemoryOffered = (mode === 'match' || mode === 'move') && getStage(progress, chapterId) === 'moved';
+  const isMemoryOffered =
+    summary?.isPassed && (mode === 'match' || mode === 'move') && getStage(progress, chapterId) === 'moved';
 
   const rows = [
     ...(mode === 'whole'
@@ -72,12 +73,7 @@ export function RunDetails({ summary, tips }: { summary: RunSummary | null; tips
   ];
   return (
     <View>
-      {summary && summary.score !== null && (
-        <BeatStrip
-          beatScores={chapters.flatMap(({ result }) => result.beatScores)}
-          weakestPassage={summary.weakestChapter.result.weakestPassage}
-        />
-      )}
+      {summary && summary.score !== null && <BeatStrip />}
       {rows.map((row, index) => (
         <View key={row.key} className={index > 0 ? 'border-t border-line' : 'border-line'}>
           {row}

@@ -63,7 +63,7 @@ export function ScoreRing({ summary, verdict, nextSteps }: ScoreRingProps) {
         {held ? heldStep.label : verdict.headline}
       </AppText>
       {verdict.hint ? (
-        <AppText color="quiet" className="-mt-1 text-center">
+        <AppText color="quiet" className={`-mt-1 text-center ${held ? 'opacity-0' : 'opacity-100'}`}>
           {verdict.hint}
         </AppText>
       ) : null}
