@@ -16,6 +16,7 @@ import { createMemoryMailer } from './memoryMailer';
 export async function startDevServer(
   settings: ServerSettings,
   webHandler: RequestHandler,
+  stores = LOCAL_STORES,
 ): Promise<RunningServer> {
   await createDatabaseIfMissing(settings.databaseUrl);
   await claimDatabase(settings.databaseUrl);
@@ -29,7 +30,7 @@ export async function startDevServer(
 
   const server = await startServer(
     settings,
-    { mailer, logger: createLogger('warn', process.stderr), stores: LOCAL_STORES, identityProviders },
+    { mailer, logger: createLogger('warn', process.stderr), stores, identityProviders },
     Router().use(devRouter, webHandler),
   );
   await initializeLocalPurchases(server.context.sequelize);
