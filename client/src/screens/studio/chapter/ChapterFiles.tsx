@@ -3,6 +3,7 @@ import type { StudioChapter, StudioRoutine } from '@glowstep/core/contract/studi
 import { Button } from '../../../components/buttons/Button';
 import { formatDuration } from '../../../locales/formatDuration';
 import { useRemoveChapterFile } from '../../../services/studioChanges';
+import { Column, Columns } from '../shared/Columns';
 import { ConfirmedAction } from '../shared/ConfirmedAction';
 import { Section } from '../shared/Section';
 import { UploadControl } from '../uploads/UploadControl';
@@ -18,29 +19,33 @@ export function ChapterFiles({ routine, chapter }: { routine: StudioRoutine; cha
     : t(routine.video ? 'clip.fromRoutineVideo' : 'clip.missing');
 
   return (
-    <>
-      <Section title={t('clip.title')} hint={videoHint}>
-        <UploadControl
-          target={{ routine, chapterId, kind: 'video' }}
-          label={t(clip ? 'clip.replace' : 'clip.choose')}
-        />
-        {clip && (
-          <ConfirmedAction action="removeClip" title={title} mutation={removeClip}>
-            {(control) => <Button variant="text" {...control} />}
-          </ConfirmedAction>
-        )}
-      </Section>
-      <Section
-        title={t('poseTrack.title')}
-        hint={t(hasUploadedPoseTrack ? 'poseTrack.uploaded' : 'poseTrack.extracted')}
-      >
-        <UploadControl target={{ routine, chapterId, kind: 'poseTrack' }} label={t('poseTrack.choose')} />
-        {hasUploadedPoseTrack && (
-          <ConfirmedAction action="removePoseTrack" title={title} mutation={removePoseTrack}>
-            {(control) => <Button variant="text" {...control} />}
-          </ConfirmedAction>
-        )}
-      </Section>
-    </>
+    <Columns>
+      <Column>
+        <Section title={t('clip.title')} hint={videoHint}>
+          <UploadControl
+            target={{ routine, chapterId, kind: 'video' }}
+            label={t(clip ? 'clip.replace' : 'clip.choose')}
+          />
+          {clip && (
+            <ConfirmedAction action="removeClip" title={title} mutation={removeClip}>
+              {(control) => <Button variant="text" {...control} />}
+            </ConfirmedAction>
+          )}
+        </Section>
+      </Column>
+      <Column>
+        <Section
+          title={t('poseTrack.title')}
+          hint={t(hasUploadedPoseTrack ? 'poseTrack.uploaded' : 'poseTrack.extracted')}
+        >
+          <UploadControl target={{ routine, chapterId, kind: 'poseTrack' }} label={t('poseTrack.choose')} />
+          {hasUploadedPoseTrack && (
+            <ConfirmedAction action="removePoseTrack" title={title} mutation={removePoseTrack}>
+              {(control) => <Button variant="text" {...control} />}
+            </ConfirmedAction>
+          )}
+        </Section>
+      </Column>
+    </Columns>
   );
 }

@@ -96,7 +96,6 @@ export function ChapterForm({ routine, chapterId, onAdded, onClose }: ChapterFor
               playback={playback}
               beatGrid={getEditedBeatGrid(chapter, form.values)}
             />
-            {media && <BeatSection playback={playback} />}
           </Column>
         )}
         <Column>
@@ -109,13 +108,14 @@ export function ChapterForm({ routine, chapterId, onAdded, onClose }: ChapterFor
             <Hint>{t('chapter.timesHint', CHAPTER_LENGTH_SECONDS)}</Hint>
             {chapter && routine.chapters.length > 1 && <OrderStepper routine={routine} chapter={chapter} />}
           </Section>
-          {chapter && <ChapterFiles routine={routine} chapter={chapter} />}
-          {chapter && (
-            <DeleteChapterRow routine={routine} chapter={chapter} onDeleted={() => setIsDeleted(true)} />
-          )}
+          {media && <BeatSection playback={playback} />}
           {!chapter && <Hint>{t(routine.video ? 'chapter.newHintWithVideo' : 'chapter.newHint')}</Hint>}
         </Column>
       </Columns>
+      {chapter && <ChapterFiles routine={routine} chapter={chapter} />}
+      {chapter && (
+        <DeleteChapterRow routine={routine} chapter={chapter} onDeleted={() => setIsDeleted(true)} />
+      )}
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import { ChapterForm } from './ChapterForm';
 export function StudioChapterScreen({ route, navigation }: RootScreenProps<'StudioChapter'>) {
   const { routineId, chapterId } = route.params;
   return (
-    <RoutineLoader routineId={routineId}>
+    <RoutineLoader routineId={routineId} hasForm>
       {(routine) => (
         <ChapterForm
           key={chapterId}

@@ -89,7 +89,7 @@ function RoutineForm({
             <FormTextField
               name="songCredit"
               label={t('details.songCredit')}
-              placeholder={t('details.songCreditExample')}
+              hint={t('details.songCreditHint')}
             />
             <ChipField
               name="style"
@@ -145,7 +145,7 @@ export function StudioRoutineFormScreen({ route, navigation }: RootScreenProps<'
   const openOverview = (routineId: string) => navigation.popTo('StudioRoutine', { routineId });
   if (!route.params?.routineId) return <RoutineForm onSaved={openOverview} />;
   return (
-    <RoutineLoader routineId={route.params.routineId}>
+    <RoutineLoader routineId={route.params.routineId} hasForm>
       {(routine) => <RoutineForm routine={routine} onSaved={openOverview} />}
     </RoutineLoader>
   );

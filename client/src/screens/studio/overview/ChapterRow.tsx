@@ -15,12 +15,14 @@ export function ChapterRow({ routine, chapter, onPress }: ChapterRowProps) {
   const { t } = useTranslation('studio');
   const { status, icon, iconColor, detail } = useChapterStatus(routine, chapter);
   const times = `${formatDuration(chapter.startMs)}–${formatDuration(chapter.endMs)}`;
+  // These messages count from the chapter's start, so the routine's times would confuse beside them.
+  const needsAttention = status === 'blocked' || status === 'warning';
   return (
     <Row
       icon={icon}
       iconColor={iconColor}
       label={`${chapter.order}. ${chapter.title}`}
-      detail={`${times} · ${status === 'ready' ? t('chapter.status.ready') : detail}`}
+      detail={needsAttention ? detail : `${times} · ${t(`chapter.status.${status}`)}`}
       onPress={onPress}
       trailing={null}
     />

@@ -42,7 +42,9 @@ export function ChapterSection({ routine }: { routine: StudioRoutine }) {
     <View className="gap-2" role="group" aria-label={t('chapters.title')}>
       <AppText variant="heading">{t('chapters.title')}</AppText>
       {chapters.length === 0 ? (
-        <Hint>{t(routine.video ? 'chapters.emptyWithVideo' : 'chapters.empty')}</Hint>
+        <Card className="mb-1 p-3.5">
+          <Hint>{t(routine.video ? 'chapters.emptyWithVideo' : 'chapters.empty')}</Hint>
+        </Card>
       ) : (
         <Card className="z-10 mb-1">
           <SortableList

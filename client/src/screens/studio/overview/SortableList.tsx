@@ -37,7 +37,7 @@ function SortableRow({ shift, isDragged, onHeightChange, onDrag, onDrop, childre
   return (
     <Animated.View style={[dragStyle, { top: shift }, isDragged && LIFTED_STYLE]}>
       <View
-        className="rounded-xl bg-card"
+        className={`rounded-xl ${isDragged ? 'bg-line' : 'bg-card'}`}
         onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       >
         {children(

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { StudioRoutine, StudioVideo } from '@glowstep/core/contract/studioResponses';
 import { Icon } from '../../../components/icons/Icon';
 import { AppText } from '../../../components/text/AppText';
-import { useUploadState } from '../../../services/studioUploads';
 import { CoverFrameButton } from '../preview/CoverFrameButton';
 import { usePlayback } from '../preview/usePlayback';
 import { VideoPreview } from '../preview/VideoPreview';
@@ -50,10 +49,8 @@ function RoutinePreview({ routine, video }: { routine: StudioRoutine; video: Stu
 export function VideoSection({ routine }: { routine: StudioRoutine }) {
   const { t } = useTranslation('studio');
   const { video, jobs, chapters } = routine;
-  const target = { routine, kind: 'video' } as const;
-  const isUploading = useUploadState(target)?.status === 'sending';
   const isConverting = jobs.some(({ step, chapterId }) => step === 'converting' && chapterId === null);
-  const isEmpty = !video && !isUploading && !isConverting;
+  const isEmpty = !video && !isConverting;
   const usesOnlyClips = chapters.length > 0 && chapters.every(({ clip }) => clip);
 
   return (
@@ -63,7 +60,7 @@ export function VideoSection({ routine }: { routine: StudioRoutine }) {
       {isEmpty && (usesOnlyClips ? <Hint>{t('video.onlyClips')}</Hint> : <FilmingAdvice />)}
       {!isConverting && (
         <UploadControl
-          target={target}
+          target={{ routine, kind: 'video' }}
           label={t(video ? 'video.replace' : 'video.choose')}
           variant={video || chapters.length > 0 ? 'secondary' : 'primary'}
         />

@@ -4,6 +4,7 @@ import { clampValue } from '@glowstep/core/scoring/statistics';
 import { getAdjacentBeatTime } from '@glowstep/core/timing/beats';
 import type { TimeRange } from '@glowstep/core/timing/types';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { useScreenInsets } from '../../../components/layout/useScreenInsets';
 import { AppText } from '../../../components/text/AppText';
 import { formatDuration } from '../../../locales/formatDuration';
 import { PreviewPicture, type PreviewPictureProps } from './PreviewPicture';
@@ -11,7 +12,15 @@ import { Scrubber } from './Scrubber';
 import { getStepGrid } from './stepGrid';
 import { usePlaybackValue } from './usePlayback';
 
-const PICTURE_HEIGHT = { windowShare: 0.36, min: 200, max: 420 };
+/** `reserved` keeps the header, the controls, the timeline and the footer in view together with the picture. */
+const PICTURE_HEIGHT = { reserved: 420, min: 160, max: 380 };
+
+function usePictureHeight(): number {
+  const { height } = useWindowDimensions();
+  const { paddingTop, paddingBottom } = useScreenInsets();
+  const { reserved, min, max } = PICTURE_HEIGHT;
+  return Math.round(clampValue(height - paddingTop - paddingBottom - reserved, min, max));
+}
 
 function TransportControls({ playback, beatGrid }: Omit<PreviewPictureProps, 'media'>) {
   const { t } = useTranslation('studio');
@@ -50,11 +59,10 @@ export function VideoPreview({
   beatGrid,
   markedRanges = [],
 }: PreviewPictureProps & { markedRanges?: TimeRange[] }) {
-  const { height: windowHeight } = useWindowDimensions();
-  const { windowShare, min, max } = PICTURE_HEIGHT;
+  const pictureHeight = usePictureHeight();
   return (
     <View>
-      <View style={{ height: Math.round(clampValue(windowHeight * windowShare, min, max)) }}>
+      <View style={{ height: pictureHeight }}>
         <PreviewPicture playback={playback} media={media} beatGrid={beatGrid} />
       </View>
       <Scrubber playback={playback} markedRanges={markedRanges} />

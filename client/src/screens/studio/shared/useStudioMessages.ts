@@ -18,9 +18,12 @@ function formatSize(byteCount: number): string {
   return megabytes >= 1024 ? `${Math.round(megabytes / 1024)}\u00a0GB` : `${megabytes}\u00a0MB`;
 }
 
-/** Rounded outwards, so that a short passage does not read "0:03–0:03". */
-function formatPassage({ startMs, endMs }: TimeRange): string {
-  return `${formatDuration(Math.floor(startMs / 1000) * 1000)}–${formatDuration(Math.ceil(endMs / 1000) * 1000)}`;
+/** Rounded outwards, so that a short passage does not start and end at the same second. */
+function formatPassage({ startMs, endMs }: TimeRange) {
+  return {
+    start: formatDuration(Math.floor(startMs / 1000) * 1000),
+    end: formatDuration(Math.ceil(endMs / 1000) * 1000),
+  };
 }
 
 /** Functions that put Studio's limits, refusals, blockers and warnings into the editor's words. */
@@ -66,7 +69,7 @@ export function useStudioMessages() {
           required: formatSeconds(blocker.requiredMs),
         });
       case 'poseTrackIncomplete':
-        return t('blocker.poseTrackIncomplete', { passage: formatPassage(blocker) });
+        return t('blocker.poseTrackIncomplete', formatPassage(blocker));
       case 'poseTrackFps':
         return t('blocker.poseTrackFps', { fps: blocker.fps, min: MIN_TRACK_FPS, max: MAX_TRACK_FPS });
       default:
@@ -75,7 +78,7 @@ export function useStudioMessages() {
   }
 
   function describeWarning(warning: TrackingWarning): string {
-    return t(`warning.${warning.code}`, { passage: formatPassage(warning) });
+    return t(`warning.${warning.code}`, formatPassage(warning));
   }
 
   function describeLimit(kind: UploadKind): string {

@@ -94,7 +94,7 @@ export function StudioTimelineScreen({ route, navigation }: RootScreenProps<'Stu
   const { routineId } = route.params;
   const openOverview = () => navigation.popTo('StudioRoutine', { routineId });
   return (
-    <RoutineLoader routineId={routineId}>
+    <RoutineLoader routineId={routineId} hasForm>
       {(routine) =>
         routine.video ? (
           <TimelineForm routine={routine} video={routine.video} onSaved={openOverview} />
