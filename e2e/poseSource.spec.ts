@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { installDancerCamera } from './support/dancerCamera';
 import { expect, test } from './support/fixtures';
 import { getButton, getPracticePath, RUN_TIMEOUT } from './support/practice';
 
@@ -13,6 +14,26 @@ function watchCamera() {
     window.cameraTracks.push(...stream.getTracks());
     await window.cameraGate?.promise;
     return stream;
+  };
+}
+
+/** Makes every frame report 200 ms, and keeps the model that found the latest pose in `trackingVariant`. */
+function simulateSlowWorker() {
+  window.Worker = class extends Worker {
+    postMessage(request, transfer) {
+      if (request.type === 'load') this.variant = request.variant;
+      super.postMessage(request, transfer);
+    }
+
+    set onmessage(listener) {
+      super.onmessage = (event) => {
+        if (event.data.result?.pose) {
+          event.data.result.processingMs = 200;
+          window.trackingVariant = this.variant;
+        }
+        listener(event);
+      };
+    }
   };
 }
 
@@ -32,12 +53,12 @@ function leavePractice(page: Page): Promise<void> {
     .click();
 }
 
-test.beforeEach(async ({ page, signInAsNewLearner }) => {
+test.beforeEach(async ({ signInAsNewLearner }) => {
   await signInAsNewLearner();
-  await page.addInitScript(watchCamera);
 });
 
 test('a camera that opens after the learner has left is released', async ({ page }) => {
+  await page.addInitScript(watchCamera);
   await page.addInitScript(() => (window.cameraGate = Promise.withResolvers()));
   await page.goto(getPracticePath('match'));
   await expect.poll(() => readTrackStates(page), RUN_TIMEOUT).toEqual(['live']);
@@ -50,6 +71,7 @@ test('a camera that opens after the learner has left is released', async ({ page
 });
 
 test('a camera that is unplugged is reported, and Retry resumes tracking', async ({ page }) => {
+  await page.addInitScript(watchCamera);
   await page.goto(getPracticePath('match'));
   await waitForTracking(page);
 
@@ -59,4 +81,12 @@ test('a camera that is unplugged is reported, and Retry resumes tracking', async
 
   await waitForTracking(page);
   expect(await readTrackStates(page)).toEqual(['ended', 'live']);
+});
+
+test('a browser that cannot keep up goes on tracking with the lite model', async ({ page }) => {
+  await installDancerCamera(page);
+  await page.addInitScript(simulateSlowWorker);
+  await page.goto(getPracticePath('match'));
+
+  await expect.poll(() => page.evaluate(() => window.trackingVariant), RUN_TIMEOUT).toBe('lite');
 });

@@ -21,9 +21,9 @@ const coordinateFrame = createRgbaFrame(
   FRAME_SIZE,
 );
 
-function readCropPixel(frame, crop, column, row, inputWidth = INPUT_SIZE) {
+function readCropPixel(frame, crop, column, row, { inputWidth = INPUT_SIZE, sampling = 'nearest' } = {}) {
   const input = new Float32Array(INPUT_SIZE * inputWidth * 3).fill(1);
-  cropFrame(frame, crop, input);
+  cropFrame(frame, crop, sampling, input);
   const offset = (row * inputWidth + column) * 3;
   return Array.from(input.subarray(offset, offset + 3), (value) => Math.round(value * 255));
 }
@@ -40,6 +40,15 @@ test('samples the pixel that toFramePoint names, at any angle', () => {
   );
 });
 
+test('bilinear sampling blends the pixels around a point', () => {
+  const frame = createRgbaFrame(Uint8Array.from([0, 80, 160, 240].flatMap((red) => [red, 0, 0, 255])), {
+    width: 2,
+    height: 2,
+  });
+  const crop = { centerX: 0.75, centerY: 1, size: 0, angle: 0 };
+  expect(readCropPixel(frame, crop, 0, 0, { sampling: 'bilinear' })).toEqual([100, 0, 0]);
+});
+
 test('is black outside the frame, whatever the input held before', () => {
   expect(readCropPixel(coordinateFrame, CENTRAL_CROP, 128, 10)).toEqual([0, 0, 0]);
 });
@@ -51,5 +60,5 @@ test('converts BGRA to RGB', () => {
 });
 
 test('a narrow input gets the central columns', () => {
-  expect(readCropPixel(coordinateFrame, CENTRAL_CROP, 0, 128, 192)).toEqual([25, 50, 255]);
+  expect(readCropPixel(coordinateFrame, CENTRAL_CROP, 0, 128, { inputWidth: 192 })).toEqual([25, 50, 255]);
 });

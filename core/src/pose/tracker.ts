@@ -1,6 +1,6 @@
 import { getBodyCrop } from './bodyCrop';
 import { compareCrops, type Crop } from './crop';
-import { cropFrame } from './cropFrame';
+import { cropFrame, type Sampling } from './cropFrame';
 import { decodePose } from './decodePose';
 import { INPUT_SIZE, type ModelOutputs } from './model';
 import type { PixelFrame } from './pixelFrame';
@@ -12,6 +12,7 @@ import type { Pose } from './types';
 export interface Tracker {
   /** The model's input, reused for every run. */
   input: Float32Array<ArrayBuffer>;
+  sampling: Sampling;
   subject: Subject | null;
   searchIndex: number;
   searchedAtMs: number;
@@ -33,6 +34,8 @@ export interface FrameTask {
 }
 
 const MIN_PRESENCE = 0.5;
+/** A real body in a fitted crop is close to 1, while a pattern in the room can briefly pass `MIN_PRESENCE`. */
+const MIN_NEW_SUBJECT_PRESENCE = 0.8;
 const SUBJECT_TIMEOUT_MS = 1000;
 /** While the subject may be a bystander, the search for the dancer continues at this interval. */
 const BYSTANDER_SEARCH_INTERVAL_MS = 500;
@@ -41,10 +44,10 @@ const MAX_FITTED_SHIFT = 0.1;
 const MAX_FITTED_ZOOM = 0.2;
 const MAX_REFIT_COUNT = 2;
 
-export function createTracker(inputWidth: number): Tracker {
-  'worklet';
+export function createTracker(inputWidth: number, sampling: Sampling = 'bilinear'): Tracker {
   return {
     input: new Float32Array(INPUT_SIZE * inputWidth * 3),
+    sampling,
     subject: null,
     searchIndex: 0,
     searchedAtMs: 0,
@@ -65,7 +68,7 @@ export function startFrame(tracker: Tracker, frame: PixelFrame, timeMs: number):
 export function writeModelInput(tracker: Tracker, task: FrameTask): boolean {
   'worklet';
   if (task.attempts.length === 0) return false;
-  cropFrame(task.frame, task.attempts[0].crop, tracker.input);
+  cropFrame(task.frame, task.attempts[0].crop, tracker.sampling, tracker.input);
   return true;
 }
 
@@ -92,6 +95,7 @@ export function readModelOutputs(tracker: Tracker, task: FrameTask, outputs: Mod
     return;
   }
 
+  if (!tracker.subject && presence[0] < MIN_NEW_SUBJECT_PRESENCE) return;
   const subject = matchSubject(tracker.subject, bodyCrop, task.frame, task.timeMs);
   if (!subject) return;
   tracker.subject = subject;

@@ -10,6 +10,7 @@ import { solveSkeleton } from '../../samples/rig/skeleton';
 import { loadLearnerModel, PORTRAIT, renderScene, scorePoses, trackScenes } from './scene';
 import { copyToWorkletRuntime, loadPhoneModule } from './workletRuntime';
 
+const PHONE_TRACKER = { sampling: 'nearest' };
 const ROW_PADDING_PIXELS = 16;
 const ORIENTATION_DEGREES = { up: 0, right: 90, down: 180, left: -90 };
 
@@ -32,7 +33,7 @@ beforeAll(async () => {
     recordedOutputs.set(hashInput(input.buffer), outputs);
     return outputs;
   }
-  [referencePose] = await trackScenes(recordModelRun, [leftArmRaised]);
+  [referencePose] = await trackScenes(recordModelRun, [leftArmRaised], PHONE_TRACKER);
 });
 
 /** The scene as VisionCamera delivers it: iOS mirrors its BGRA pixels, and Android only flags its RGBA ones. */
@@ -71,7 +72,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     'a frame with orientation %s gives the same pose',
     async (orientation) => {
       const frame = toUprightFrame(await createCameraFrame(platform, orientation));
-      expect(await trackScenes(runModel, [{ frame }])).toEqual([referencePose]);
+      expect(await trackScenes(runModel, [{ frame }], PHONE_TRACKER)).toEqual([referencePose]);
     },
   );
 });

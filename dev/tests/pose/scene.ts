@@ -51,8 +51,8 @@ export function renderScene({ width, height }, people) {
 }
 
 /** One tracker's pose for each scene, in order. */
-export async function trackScenes(runModel, scenes, variant = 'full') {
-  const tracker = createTracker(INPUT_WIDTHS[variant]);
+export async function trackScenes(runModel, scenes, { variant = 'full', sampling } = {}) {
+  const tracker = createTracker(INPUT_WIDTHS[variant], sampling);
   const poses = [];
   for (const [index, { frame }] of scenes.entries()) {
     poses.push(await trackFrame(tracker, runModel, frame, index * FRAME_INTERVAL_MS));

@@ -38,7 +38,7 @@ async function identifyTrackedPeople(scenes) {
 
 test.each(['full', 'lite'])('the %s model follows a dance from its first frame', async (variant) => {
   const scenes = renderScenes(PORTRAIT, 15, (timeMs) => [{ timeMs }]);
-  const poses = await trackScenes(await loadLearnerModel(variant), scenes, variant);
+  const poses = await trackScenes(await loadLearnerModel(variant), scenes, { variant });
   expect(poses).not.toContain(null);
   expect(
     scorePoses(

@@ -24,7 +24,7 @@ export function createFrameProcessor(
 ): (frame: Frame) => void {
   const inputWidth = model.inputs[0].shape[2];
   // The camera's runtime gets one copy of this with the worklet, and keeps it from frame to frame.
-  const state = { tracker: createTracker(inputWidth), clock: createCaptureClock(platform) };
+  const state = { tracker: createTracker(inputWidth, 'nearest'), clock: createCaptureClock(platform) };
 
   return (frame) => {
     'worklet';
