@@ -19,7 +19,7 @@ export interface UploadTarget {
   kind: UploadKind;
 }
 
-export type UploadState =
+type UploadState =
   | { status: 'sending'; file: NamedFile; progress: number; cancel(): void }
   | { status: 'failed'; file: NamedFile; error: unknown };
 

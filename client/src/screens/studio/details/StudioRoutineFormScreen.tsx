@@ -39,7 +39,7 @@ function RoutineForm({
   const { formatNumber } = useFormatters();
   const saveDetails = useSaveDetails(routine);
   const uploadFile = useUploadFile();
-  // Formik clones its values, which a browser's File does not survive, so the form holds only the URI.
+  // Form values are plain JSON, so the form holds only the file's URI, which makes it dirty.
   const [coverFile, setCoverFile] = useState<NamedFile | null>(null);
 
   const { title, style, difficulty, songCredit, isFree, bpm, metValue } = routine ?? NEW_ROUTINE;
