@@ -53,7 +53,7 @@ function listPlugins({ imageDirectory, hasFirebase }: AppVariant): ExpoConfig['p
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
-      { image: `${imageDirectory}/splash.png`, imageWidth: 180, backgroundColor: ARTWORK_BACKGROUND_COLOR },
+      { image: `${imageDirectory}/splash.png`, imageWidth: 160, backgroundColor: ARTWORK_BACKGROUND_COLOR },
     ],
     ...(hasFirebase ? FIREBASE_PLUGINS : []),
   ];
@@ -90,7 +90,8 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     },
     web: { name: 'Glowstep', output: 'single', favicon: `${imageDirectory}/favicon.png` },
     plugins: listPlugins(variant),
-    extra: { hasFirebase },
+    // Not an EXPO_PUBLIC_ variable: Metro would inline it, and reuse the cached value of an earlier export.
+    extra: { apiOrigin: process.env.API_ORIGIN, hasFirebase },
   };
 }
 

@@ -1,5 +1,7 @@
+import Constants from 'expo-constants';
+
 export function getApiOrigin(): string {
-  const apiOrigin = process.env.EXPO_PUBLIC_API_ORIGIN;
-  if (!apiOrigin) throw new Error('EXPO_PUBLIC_API_ORIGIN was not set when the app was built.');
+  const apiOrigin: string | undefined = Constants.expoConfig?.extra?.apiOrigin;
+  if (!apiOrigin) throw new Error('API_ORIGIN was not set when the app was built.');
   return new URL(apiOrigin).origin;
 }

@@ -35,7 +35,7 @@ async function buildBundles(metroUrl: URL): Promise<void> {
 export function startMetro(metroUrl: URL, publicUrl: string): MetroProcess {
   const child = spawnExpo(DEV_APP_DIRECTORY, ['start', '--localhost', '--port', metroUrl.port], {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { EXPO_PACKAGER_PROXY_URL: publicUrl, EXPO_PUBLIC_API_ORIGIN: publicUrl },
+    env: { EXPO_PACKAGER_PROXY_URL: publicUrl, API_ORIGIN: publicUrl },
   });
   const exit = once(child, 'exit');
   process.on('exit', () => child.kill());

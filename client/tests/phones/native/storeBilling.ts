@@ -1,7 +1,7 @@
 import { createLocalStoreApi } from '../../../../dev/app/billing/localStoreApi';
 import { LOCAL_OFFERS } from '../../../../dev/stores/localStoreContract';
 
-const storeApi = createLocalStoreApi(process.env.EXPO_PUBLIC_API_ORIGIN);
+const storeApi = createLocalStoreApi(process.env.API_ORIGIN);
 const isIos = process.env.EXPO_OS === 'ios';
 
 /** client/modules/store-billing, over the local store. Only Play has base plans, and only StoreKit finishes. */

@@ -7,7 +7,7 @@ import { App } from '../../../src/App';
 import '../../../src/routes/deferredChunk';
 import { keychain } from '../native/expoModules';
 
-const API_ORIGIN = process.env.EXPO_PUBLIC_API_ORIGIN;
+const API_ORIGIN = process.env.API_ORIGIN;
 
 configure({ asyncUtilTimeout: 60_000 });
 

@@ -28,7 +28,7 @@ module.exports = async function setUpTests() {
   const [outcome] = await Promise.race([once(apiProcess, 'message'), exit]);
   if (typeof outcome !== 'string')
     throw new Error(`The API exited with status ${outcome} before it was ready.`);
-  process.env.EXPO_PUBLIC_API_ORIGIN = outcome;
+  process.env.API_ORIGIN = outcome;
   // Leaves Node's `fetch` in place, as the stand-in for native networking.
   process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 };

@@ -24,7 +24,9 @@ jest.mock('@shopify/react-native-skia', () => ({
   useTexture: () => ({ value: null }),
 }));
 jest.mock('react-native-nitro-modules', () => require('../native/nitroModules'));
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', extra: { hasFirebase: true } } }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { version: '1.0.0', extra: { apiOrigin: process.env.API_ORIGIN, hasFirebase: true } },
+}));
 
 // Under Jest, React Navigation's stack reads this export, whose getter prints a deprecation warning.
 Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
