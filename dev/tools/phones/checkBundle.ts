@@ -36,11 +36,21 @@ async function exportBundle(platform: Platform): Promise<ExportedFiles> {
   return metadata.fileMetadata[platform];
 }
 
+function readSourceMap(bundle: string): { sources: string[]; sourcesContent: string[] } {
+  return JSON.parse(readExportedFile(`${bundle}.map`).toString());
+}
+
 function assertProductionSources({ bundle }: ExportedFiles): void {
-  const { sources } = JSON.parse(readExportedFile(`${bundle}.map`).toString()) as { sources: string[] };
+  const { sources } = readSourceMap(bundle);
   assert.ok(sources.includes('/client/index.ts'), `The source map of ${bundle} lacks /client/index.ts.`);
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   assert.equal(forbiddenSources.length, 0, `${bundle} contains ${forbiddenSources.join(', ')}.`);
+}
+
+/** Without its compiled styles the app still bundles, and every class name is ignored. */
+function assertCompiledStyles({ bundle }: ExportedFiles): void {
+  const hasRule = readSourceMap(bundle).sourcesContent.some((content) => content.includes('"bg-page":'));
+  assert.ok(hasRule, `${bundle} lacks NativeWind's rule for bg-page.`);
 }
 
 function assertNoTestLogins({ bundle }: ExportedFiles): void {
@@ -68,6 +78,7 @@ export async function checkBundle(platform: Platform): Promise<void> {
   const files = await exportBundle(platform);
   assert.equal(path.extname(files.bundle), HAS_HERMES_COMPILER ? '.hbc' : '.js');
   assertProductionSources(files);
+  assertCompiledStyles(files);
   assertNoTestLogins(files);
   assertBundledModels(files);
   rmSync(OUTPUT_DIRECTORY, { recursive: true });
