@@ -32,7 +32,7 @@ async function verifyPurchase(purchaseId: string): Promise<StoreSubscription | n
   };
 }
 
-export const localStore: Store = {
+const localStore: Store = {
   productIds: LOCAL_OFFERS.map(({ productId }) => productId),
   managementUrl: null,
   verifyPurchase,

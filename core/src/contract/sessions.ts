@@ -12,7 +12,7 @@ import {
 export const HISTORY_PAGE_SIZE = 50;
 export const MAX_TIP_COUNT = 3;
 export const MAX_TIP_LENGTH = 120;
-export const MAX_SESSION_DURATION_SEC = 24 * 60 * 60;
+const MAX_SESSION_DURATION_SEC = 24 * 60 * 60;
 
 /** POST /sessions, answered with 204. The device generates `id`; repeated posts merge by maximum. */
 export const sessionSchema = object({

@@ -13,7 +13,7 @@ const JOINT_PAIRS = [
   [0.08, 0.85],
 ];
 
-export function buildStandingPose(): Pose {
+function buildStandingPose(): Pose {
   const pairs = JOINT_PAIRS.flatMap(([offset, y]): Pose => [
     [0.5 + offset, y, 1],
     [0.5 - offset, y, 1],

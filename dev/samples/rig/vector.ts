@@ -6,7 +6,7 @@ export type Rotation = readonly [pitch: number, yaw: number, roll: number];
 
 export const ORIGIN: Vector = [0, 0, 0];
 
-export function convertToRadians(degrees: number): number {
+function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
