@@ -38,7 +38,7 @@ export function LapResult(lap: Lap) {
     return (
       <View
         testID="lap"
-        className="absolute bottom-2 flex-row items-center gap-1.5 rounded-full bg-badge px-3 py-1"
+        className="absolute top-16 flex-row items-center gap-1.5 rounded-full bg-badge px-3 py-1"
       >
         <Icon name={icon} size={18} color={color} />
         <AppText variant="label" color={color}>
@@ -51,8 +51,8 @@ export function LapResult(lap: Lap) {
   return (
     <View testID="lap" role="status" className="items-center rounded-3xl bg-badge px-6 py-3">
       <View className="flex-row items-center">
-        <Icon name={icon} size={80} color={color} />
-        <DistanceText size={96} color={color}>
+        <Icon name={icon} size={64} color={color} />
+        <DistanceText size={72} color={color}>
           {lap.score}
         </DistanceText>
       </View>

@@ -5,7 +5,7 @@ import { Button } from '../../../components/buttons/Button';
 import { AppText } from '../../../components/text/AppText';
 import { practiceActions } from '../../../store/practiceSlice';
 import { usePlayerKeys } from '../device/usePlayerKeys';
-import { useEngine, usePracticeField } from '../PracticeContext';
+import { useEngine, useIsDancing, usePracticeField } from '../PracticeContext';
 import { useStageLayout } from '../useStageLayout';
 import { LoopSteppers } from './LoopSteppers';
 import { LoopButton, MirrorButton, PlayButton, RestartButton, RewindButton } from './PlayerButtons';
@@ -16,17 +16,19 @@ import { Timeline } from './Timeline';
 function DrillControls() {
   const { t } = useTranslation('practice');
   const { sendAction } = useEngine();
+  const isDancing = useIsDancing();
   return (
     <>
+      {!isDancing && <SpeedControl tempos={STUDY_TEMPOS} />}
       <View className="flex-row items-center gap-2">
         <PlayButton />
-        <SpeedControl tempos={STUDY_TEMPOS} className="flex-1" />
+        <Button
+          variant="secondary"
+          label={t('drill.stop')}
+          onPress={() => sendAction(practiceActions.stopDrill())}
+          className="flex-1"
+        />
       </View>
-      <Button
-        variant="secondary"
-        label={t('drill.stop')}
-        onPress={() => sendAction(practiceActions.stopDrill())}
-      />
     </>
   );
 }
@@ -48,6 +50,7 @@ function RunControls() {
   const { t } = useTranslation('practice');
   const isMatch = usePracticeField('mode') === 'match';
   const isPaused = usePracticeField('phase') === 'paused';
+  const isDancing = useIsDancing();
   const hasLoop = usePracticeField('loop') !== null;
   const isPracticeRun = usePracticeField('runKind') === 'practice';
   return (
@@ -59,7 +62,7 @@ function RunControls() {
       )}
       {(isPaused || hasLoop) && (
         <View className="rounded-xl bg-badge px-2">
-          <LoopSteppers />
+          {!isDancing && <LoopSteppers />}
           <Timeline />
           {isPaused && (
             <View className="flex-row justify-evenly pb-1">

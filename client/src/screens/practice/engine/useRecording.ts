@@ -18,6 +18,16 @@ function isLongEnough(session: PracticeSession | undefined): session is Practice
   return session !== undefined && session.playedMs >= MIN_SESSION_MS;
 }
 
+function getDurationSec({ playedMs }: PracticeSession): number {
+  return Math.round(playedMs / 1000);
+}
+
+/** Dragging the playhead adds a few milliseconds many times a second, which is not worth a save. */
+function hasGrown(session: PracticeSession, previous: PracticeSession | undefined): boolean {
+  if (!isLongEnough(previous)) return true;
+  return session.bestRun !== previous.bestRun || getDurationSec(session) > getDurationSec(previous);
+}
+
 /** Saves each session, and the progress that it has earned, whenever it grows. */
 export function useRecording(routine: Routine): void {
   const store = useAppStore();
@@ -28,7 +38,7 @@ export function useRecording(routine: Routine): void {
 
   const saveSession = useEffectEvent((session: PracticeSession, segment: ClipSegment) => {
     const { id, chapterId, mode, tempo, startedAt, bestRun } = session;
-    const durationSec = Math.round(session.playedMs / 1000);
+    const durationSec = getDurationSec(session);
     const tips = bestRun
       ? createTips(bestRun.result, { beatGrid: segment, tempo, runIndex: bestRun.runIndex })
       : [];
@@ -65,7 +75,7 @@ export function useRecording(routine: Routine): void {
         const previous = previousSessions.find(({ id }) => id === session.id);
         const segment = clip.segments.find(({ chapterId }) => chapterId === session.chapterId);
         if (session === previous || !segment) continue;
-        saveSession(session, segment);
+        if (hasGrown(session, previous)) saveSession(session, segment);
         saveProgress(session, previous);
       }
     });

@@ -1,6 +1,5 @@
 import { Canvas, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   useDerivedValue,
   useSharedValue,
@@ -8,6 +7,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { CanvasHost } from './CanvasHost';
 import { drawFigure } from './drawFigure';
 import type { Figure } from './figure';
 
@@ -44,10 +44,10 @@ export function Phantom({ figure }: PhantomProps) {
   });
 
   return (
-    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <CanvasHost>
       <Canvas style={{ flex: 1 }}>
         <Picture picture={picture} />
       </Canvas>
-    </View>
+    </CanvasHost>
   );
 }

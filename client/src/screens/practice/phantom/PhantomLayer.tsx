@@ -9,6 +9,9 @@ import { useEngine } from '../PracticeContext';
 import { createFigure, type Figure } from './figure';
 import type { PhantomProps } from './Phantom';
 
+/** A figure appears at the display's next refresh, which is also the time that the video frame is chosen for. */
+const DISPLAY_LATENCY_MS = 16;
+
 interface PhantomLayerProps extends Size {
   Phantom: ComponentType<PhantomProps>;
 }
@@ -28,7 +31,7 @@ export function PhantomLayer({ Phantom, width, height }: PhantomLayerProps) {
     if (!isGuideHidden) lastShownAtMs.current = nowMs;
     // A browser does not throttle drawing to an invisible canvas, and stalls on the backlog when it shows again.
     const hasFadedOut = nowMs - lastShownAtMs.current > FADE_OUT_MS;
-    const frame = isDrawn && !hasFadedOut ? coach.getPhantomFrame(nowMs) : null;
+    const frame = isDrawn && !hasFadedOut ? coach.getPhantomFrame(nowMs + DISPLAY_LATENCY_MS) : null;
     figure.set(
       frame && createFigure(frame.points, frame.matches, getCoverRect(frame.frameSize, { width, height })),
     );

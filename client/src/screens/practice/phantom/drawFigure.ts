@@ -1,4 +1,4 @@
-import { PaintStyle, Skia, StrokeCap, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import { PaintStyle, Skia, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 import { JOINT } from '@glowstep/core/pose/joints';
 import { LIMB_JOINTS } from '@glowstep/core/scoring/limbs';
 import palette from '../../../theme/palette.json';
@@ -31,13 +31,15 @@ function createPaint(color: string, opacity: number, style: PaintStyle): SkPaint
   paint.setColor(Skia.Color(color));
   paint.setAlphaf(opacity);
   paint.setStyle(style);
-  paint.setStrokeCap(StrokeCap.Round);
   return paint;
 }
 
 const { white, matched, unmatched } = palette.fixed;
 
-/** Layered strokes give the glow at a fraction of a blur's cost. */
+/**
+ * Layered strokes give the glow at a fraction of a blur's cost. Their ends are square, and hidden by
+ * the joints: round caps triple the time to draw a frame without a GPU.
+ */
 const BONE_LAYERS = [
   { width: 0.22, paint: createPaint(palette.light.tint, 0.2, PaintStyle.Stroke) },
   { width: 0.12, paint: createPaint(palette.light.tint, 0.4, PaintStyle.Stroke) },
