@@ -1,4 +1,3 @@
-import type pg from 'pg';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
@@ -20,6 +19,5 @@ export interface ServerAdapters {
 export interface ServerContext extends ServerAdapters {
   settings: ServerSettings;
   sequelize: Sequelize;
-  readPool: pg.Pool;
   jobQueue: PgBoss;
 }

@@ -11,7 +11,6 @@ import { scheduleExpiredRowDeletion } from './jobs/deleteExpiredRows';
 import { startJobQueue } from './jobs/jobQueue';
 import { scheduleAcknowledgementRetries } from './jobs/retryAcknowledgements';
 import { startRevocationWorker } from './jobs/revokeRefreshTokens';
-import { createReadPool } from './queries/authenticatedRead';
 import { startHttpServer } from './startHttpServer';
 
 export interface RunningServer {
@@ -38,8 +37,7 @@ export async function startServer(
   await prepareMediaDirectory(settings.mediaDirectory);
   const sequelize = await openDatabase(settings.databaseUrl);
   const jobQueue = await startJobQueue(settings.databaseUrl, adapters.logger);
-  const readPool = createReadPool(settings.databaseUrl, adapters.logger);
-  const context: ServerContext = { ...adapters, settings, sequelize, readPool, jobQueue };
+  const context: ServerContext = { ...adapters, settings, sequelize, jobQueue };
   await scheduleExpiredRowDeletion(context);
   await scheduleAcknowledgementRetries(context);
   await startRevocationWorker(context);
@@ -51,7 +49,7 @@ export async function startServer(
   async function stop(): Promise<void> {
     await listener.stop();
     await jobQueue.stop({ graceful: false });
-    await Promise.all([sequelize.close(), readPool.end()]);
+    await sequelize.close();
     adapters.logger.info('Server stopped');
   }
 

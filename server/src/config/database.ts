@@ -1,5 +1,6 @@
 import { ConnectionError, Sequelize } from 'sequelize';
 import { initializeModels } from '../models';
+import { prepareStatements } from '../queries/preparedStatements';
 import { ConfigurationError } from './environment';
 import { migrateDatabase } from './migrateDatabase';
 
@@ -10,7 +11,7 @@ function createSequelize(databaseUrl: string, timeouts: typeof DATABASE_TIMEOUTS
   return new Sequelize(databaseUrl, {
     logging: false,
     define: { underscored: true, timestamps: false },
-    pool: { max: 10, acquire: timeouts.connectionTimeoutMillis },
+    pool: { max: 12, acquire: timeouts.connectionTimeoutMillis },
     dialectOptions: { ...timeouts },
   });
 }
@@ -32,6 +33,7 @@ export async function openDatabase(databaseUrl: string): Promise<Sequelize> {
     await migrationPool.close();
   }
   const sequelize = createSequelize(databaseUrl, DATABASE_TIMEOUTS);
+  sequelize.afterConnect(prepareStatements);
   initializeModels(sequelize);
   return sequelize;
 }
