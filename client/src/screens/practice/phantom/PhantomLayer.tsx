@@ -9,8 +9,8 @@ import { useEngine } from '../PracticeContext';
 import { createFigure, type Figure } from './figure';
 import type { PhantomProps } from './Phantom';
 
-/** A figure appears at the display's next refresh, which is also the time that the video frame is chosen for. */
-const DISPLAY_LATENCY_MS = 16;
+/** A figure appears at the display's next refresh, on average half a refresh after it is computed. */
+const DISPLAY_LATENCY_MS = 8;
 
 interface PhantomLayerProps extends Size {
   Phantom: ComponentType<PhantomProps>;
