@@ -14,11 +14,15 @@ test.use({
   contextOptions: { reducedMotion: 'reduce' },
 });
 
+async function openScreen(page: Page, path: string, readyText: string) {
+  await page.goto(path);
+  await expect(page.getByText(readyText).filter({ visible: true }).first(), path).toBeVisible();
+}
+
 /** `screens` maps each path to a text that shows once the screen has its data. */
 async function checkScreens(page: Page, screens: Record<string, string>) {
   for (const [path, readyText] of Object.entries(screens)) {
-    await page.goto(path);
-    await expect(page.getByText(readyText).filter({ visible: true }).first(), path).toBeVisible();
+    await openScreen(page, path, readyText);
     expect.soft(await findClippedText(page), path).toEqual([]);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
@@ -71,4 +75,22 @@ test.describe('no clipped text and no serious axe finding in either theme', () =
       [`${CHAPTER_PATH}/match`]: 'Einstellungen',
     });
   });
+});
+
+test('no text is clipped at a text size of 200%', async ({ page, context, signInAs }) => {
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await signInAs(TEST_LOGINS.subscriber.email);
+
+  for (const [path, readyText] of Object.entries({
+    '/': 'Hi, Sam',
+    '/progress': 'Verlauf',
+    '/profile': 'Abo',
+    [`${CHAPTER_PATH}/watch`]: '0,25×',
+  })) {
+    await openScreen(page, path, readyText);
+    expect.soft(await findClippedText(page), path).toEqual([]);
+  }
+  await expect(page.getByText('0,25×')).toHaveCSS('font-size', '28px');
 });

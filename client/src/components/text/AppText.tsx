@@ -1,33 +1,32 @@
 import { Text, type TextProps } from 'react-native';
 import { usePalette, type ColorName } from '../../theme/ThemeScope';
+import { scaleTextLength } from './scaleTextLength';
 
-const VARIANT_CLASSES = {
+interface TextVariant {
+  fontClassName: string;
+  fontSize: number;
+  lineHeight: number;
+  /** Text that is already large grows less with the system's text size, as on both platforms' own screens. */
+  maxScale?: number;
+  headingLevel?: number;
+}
+
+const VARIANTS = {
   /** Readable from across the room. */
-  display: 'font-strong text-[64px] leading-[72px]',
-  title: 'font-strong text-3xl',
-  /** The size of a title, without the heading role. */
-  numeral: 'font-strong text-3xl',
-  heading: 'font-strong text-xl',
-  label: 'font-strong text-base',
-  body: 'font-regular text-base',
-  captionStrong: 'font-strong text-sm',
-  caption: 'font-regular text-sm',
-  smallStrong: 'font-strong text-xs',
-  small: 'font-regular text-xs',
-};
-
-type Variant = keyof typeof VARIANT_CLASSES;
-
-/** Text that is already large grows less with the system's text size, as on both platforms' own screens. */
-const VARIANT_PROPS: Partial<Record<Variant, TextProps & { 'aria-level'?: number }>> = {
-  display: { maxFontSizeMultiplier: 1 },
-  numeral: { maxFontSizeMultiplier: 1.4 },
-  title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.4 },
-  heading: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 1.7 },
-};
+  display: { fontClassName: 'font-strong', fontSize: 64, lineHeight: 72, maxScale: 1 },
+  title: { fontClassName: 'font-strong', fontSize: 30, lineHeight: 36, maxScale: 1.4, headingLevel: 1 },
+  numeral: { fontClassName: 'font-strong', fontSize: 30, lineHeight: 36, maxScale: 1.4 },
+  heading: { fontClassName: 'font-strong', fontSize: 20, lineHeight: 28, maxScale: 1.7, headingLevel: 2 },
+  label: { fontClassName: 'font-strong', fontSize: 16, lineHeight: 24 },
+  body: { fontClassName: 'font-regular', fontSize: 16, lineHeight: 24 },
+  captionStrong: { fontClassName: 'font-strong', fontSize: 14, lineHeight: 20 },
+  caption: { fontClassName: 'font-regular', fontSize: 14, lineHeight: 20 },
+  smallStrong: { fontClassName: 'font-strong', fontSize: 12, lineHeight: 16 },
+  small: { fontClassName: 'font-regular', fontSize: 12, lineHeight: 16 },
+} satisfies Record<string, TextVariant>;
 
 export interface AppTextProps extends TextProps {
-  variant?: Variant;
+  variant?: keyof typeof VARIANTS;
   color?: ColorName;
 }
 
@@ -39,13 +38,21 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const palette = usePalette();
+  const { fontClassName, fontSize, lineHeight, maxScale = 2, headingLevel }: TextVariant = VARIANTS[variant];
+  const maxMultiplier = textProps.maxFontSizeMultiplier ?? maxScale;
+  const variantStyle = {
+    color: palette[color],
+    fontSize: scaleTextLength(fontSize, maxMultiplier),
+    lineHeight: scaleTextLength(lineHeight, maxMultiplier),
+  };
   return (
     <Text
-      maxFontSizeMultiplier={2}
-      {...VARIANT_PROPS[variant]}
+      role={headingLevel ? 'heading' : undefined}
+      aria-level={headingLevel}
       {...textProps}
-      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: palette[color] }, style]}
+      maxFontSizeMultiplier={maxMultiplier}
+      className={`min-w-0 ${fontClassName} ${className}`}
+      style={[variantStyle, style]}
     />
   );
 }
