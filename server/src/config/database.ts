@@ -33,7 +33,7 @@ export async function openDatabase(databaseUrl: string): Promise<Sequelize> {
     await migrationPool.close();
   }
   const sequelize = createSequelize(databaseUrl, DATABASE_TIMEOUTS);
-  sequelize.afterConnect(prepareStatements);
+  sequelize.addHook('afterConnect', prepareStatements);
   initializeModels(sequelize);
   return sequelize;
 }
