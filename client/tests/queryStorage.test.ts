@@ -20,7 +20,7 @@ async function launchClient(storage) {
   return queryClient;
 }
 
-function paginate(items, pageSize: number, cursorPrefix = 'after') {
+function splitIntoPages(items, pageSize: number, cursorPrefix = 'after') {
   const pageCount = Math.ceil(items.length / pageSize);
   const getCursor = (index) => (index > 0 && index < pageCount ? `${cursorPrefix}-${index}` : null);
   const pages = Array.from({ length: pageCount }, (_, index) => ({
@@ -57,9 +57,9 @@ async function storeLargeAccount() {
   const sessions = Array.from({ length: 5000 }, createLongestSession);
   queryClient.setQueryData(
     ['catalogue'],
-    paginate(Array.from({ length: 2000 }, createRoutine), CATALOGUE_PAGE_SIZE),
+    splitIntoPages(Array.from({ length: 2000 }, createRoutine), CATALOGUE_PAGE_SIZE),
   );
-  queryClient.setQueryData(['sessions'], paginate(sessions, HISTORY_PAGE_SIZE));
+  queryClient.setQueryData(['sessions'], splitIntoPages(sessions, HISTORY_PAGE_SIZE));
   queryClient.setQueryData(
     ['progress'],
     sessions.map(({ chapterId, routineId }) => ({ ...buildProgress(chapterId), routineId })),
@@ -87,11 +87,11 @@ test('a large account restores its whole catalogue, its progress and its newest 
 
 test('a change to one page rewrites only that page', async () => {
   const storage = createMemoryStorage();
-  (await launchClient(storage)).setQueryData(['sessions'], paginate([1, 2, 3, 4], 2));
+  (await launchClient(storage)).setQueryData(['sessions'], splitIntoPages([1, 2, 3, 4], 2));
   const queryClient = await launchClient(storage);
   const multiSet = vi.spyOn(storage, 'multiSet');
 
-  queryClient.setQueryData(['sessions'], paginate([0, 2, 3, 4], 2));
+  queryClient.setQueryData(['sessions'], splitIntoPages([0, 2, 3, 4], 2));
   await waitForWrites();
 
   expect(multiSet.mock.calls).toEqual([[[['cache.["sessions"].0', expect.any(String)]]]]);
@@ -99,8 +99,8 @@ test('a change to one page rewrites only that page', async () => {
 
 test("pages of another tab's fetch are not joined to this one's", async () => {
   const [storage, otherStorage] = [createMemoryStorage(), createMemoryStorage()];
-  (await launchClient(storage)).setQueryData(['sessions'], paginate([1, 2, 3, 4], 2));
-  (await launchClient(otherStorage)).setQueryData(['sessions'], paginate([0, 1, 2, 3], 2, 'other'));
+  (await launchClient(storage)).setQueryData(['sessions'], splitIntoPages([1, 2, 3, 4], 2));
+  (await launchClient(otherStorage)).setQueryData(['sessions'], splitIntoPages([0, 1, 2, 3], 2, 'other'));
   await waitForWrites();
   storage.values.set('cache.["sessions"].1', otherStorage.values.get('cache.["sessions"].1'));
 

@@ -55,7 +55,7 @@ export async function openAccountScope(options: AccountScopeOptions): Promise<Ac
     api,
     queryClient,
     store,
-    sync: () => queue.restore().catch(onStorageError).then(sender.flush),
+    sync: () => queue.restore().catch(onStorageError).then(sender.sendQueue),
     stopSync: sender.stop,
     deleteStoredCache: cacheStorage.destroy,
     deleteStoredQueue: queueStorage.destroy,

@@ -69,7 +69,7 @@ export function createMediaCache({ apiOrigin, mediaStore, storage }: MediaCacheO
     }
   }
 
-  async function download(mediaUrl: string, listeners: Set<ProgressListener>) {
+  async function downloadMedia(mediaUrl: string, listeners: Set<ProgressListener>) {
     const controller = new AbortController();
     const startStallTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
     let stallTimer = startStallTimer();
@@ -94,7 +94,7 @@ export function createMediaCache({ apiOrigin, mediaStore, storage }: MediaCacheO
     const mediaId = getMediaId(mediaUrl);
     const storedUri = await mediaStore.getUri(mediaId);
     if (storedUri !== null) return storedUri;
-    const file = await download(mediaUrl, listeners);
+    const file = await downloadMedia(mediaUrl, listeners);
     await runInOrder(() => evictLeastRecentlyUsed(file));
     const uri = await mediaStore.getUri(mediaId);
     if (uri === null) throw new Error(`Media ${mediaId} was removed right after its download.`);

@@ -10,7 +10,7 @@ const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 export interface QueueSender {
   /** Sends the whole queue now, without waiting for a backoff. Resolves after the attempt. */
-  flush(): Promise<void>;
+  sendQueue(): Promise<void>;
   stop(): void;
 }
 
@@ -62,11 +62,11 @@ export function createQueueSender(
       cancelRetry();
       retryCount = 0;
     } else {
-      retryTimer ??= setTimeout(() => void flush(), getRetryDelayMs(retryCount++));
+      retryTimer ??= setTimeout(() => void sendQueue(), getRetryDelayMs(retryCount++));
     }
   }
 
-  function flush(): Promise<void> {
+  function sendQueue(): Promise<void> {
     return runInOrder(() => {
       cancelRetry();
       deferredIds.clear();
@@ -77,7 +77,7 @@ export function createQueueSender(
   const unsubscribe = subscribeToSyncQueue(store, () => void runInOrder(sendEntries));
 
   return {
-    flush,
+    sendQueue,
     stop() {
       isStopped = true;
       cancelRetry();

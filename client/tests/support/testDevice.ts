@@ -15,7 +15,7 @@ export async function startDevice(apiOrigin: string, storedValues = new Map<stri
   };
   let manager;
 
-  async function launch() {
+  async function launchApp() {
     device.storage = createMemoryStorage(storedValues);
     const onStorageError = () => device.storageErrorCount++;
     manager = createAccountManager({ apiOrigin, tokenStore, storage: device.storage, onStorageError });
@@ -56,9 +56,9 @@ export async function startDevice(apiOrigin: string, storedValues = new Map<stri
     },
     async restart() {
       await device.kill();
-      await launch();
+      await launchApp();
     },
   };
-  await launch();
+  await launchApp();
   return device;
 }
