@@ -83,6 +83,19 @@ test('a camera that is unplugged is reported, and Retry resumes tracking', async
   expect(await readTrackStates(page)).toEqual(['ended', 'live']);
 });
 
+test('a frame that cannot be copied is skipped', async ({ page }) => {
+  await page.addInitScript(() => {
+    const original = window.createImageBitmap;
+    window.createImageBitmap = () => {
+      window.createImageBitmap = original;
+      return Promise.reject(new DOMException('The ImageBitmap could not be allocated.', 'InvalidStateError'));
+    };
+  });
+  await page.goto(getPracticePath('match'));
+
+  await waitForTracking(page);
+});
+
 test('a browser that cannot keep up goes on tracking with the lite model', async ({ page }) => {
   await installDancerCamera(page);
   await page.addInitScript(simulateSlowWorker);

@@ -8,6 +8,8 @@ export interface CapturedFrame {
 }
 
 const FRAME_TIMEOUT_MS = 15_000;
+/** About two seconds of frames. */
+const MAX_ATTEMPT_COUNT = 60;
 
 /** Rejects when the camera is unplugged, loses its permission or stalls. */
 function waitForFrame(video: HTMLVideoElement): Promise<VideoFrameCallbackMetadata> {
@@ -30,8 +32,12 @@ function waitForFrame(video: HTMLVideoElement): Promise<VideoFrameCallbackMetada
 
 /** Resolves to the next frame that the camera delivers, so a frame is never older than the call. */
 export async function captureFrame(video: HTMLVideoElement): Promise<CapturedFrame> {
-  const { captureTime, presentationTime } = await waitForFrame(video);
-  const capturedAtMs = Date.now() - (performance.now() - (captureTime ?? presentationTime));
-  const image = await createImageBitmap(video);
-  return { image, frameSize: { width: image.width, height: image.height }, capturedAtMs };
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+    const { captureTime, presentationTime } = await waitForFrame(video);
+    const capturedAtMs = Date.now() - (performance.now() - (captureTime ?? presentationTime));
+    // Chromium sometimes cannot copy a frame of a camera that has just started.
+    const image = await createImageBitmap(video).catch(() => null);
+    if (image) return { image, frameSize: { width: image.width, height: image.height }, capturedAtMs };
+  }
+  throw new Error(`createImageBitmap failed for ${MAX_ATTEMPT_COUNT} consecutive frames.`);
 }
