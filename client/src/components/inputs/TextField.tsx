@@ -51,7 +51,8 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          className="min-h-[44px] min-w-0 flex-1 px-3 py-2 font-regular text-[1rem] text-ink web:outline-none"
+          className="min-h-[44px] min-w-0 flex-1 px-3 py-2 font-regular text-[1rem] web:outline-none"
+          style={{ color: palette.ink }}
         />
         {trailing}
       </View>
