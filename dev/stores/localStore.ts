@@ -32,7 +32,7 @@ async function verifyPurchase(purchaseId: string): Promise<StoreSubscription | n
   };
 }
 
-const localStore: Store = {
+export const localStore: Store = {
   productIds: LOCAL_OFFERS.map(({ productId }) => productId),
   managementUrl: null,
   verifyPurchase,
