@@ -83,3 +83,10 @@ test.each([
 test('a directory without a build is refused with the command that makes one', () => {
   expect(() => serveWebApp(server.context.settings.mediaDirectory)).toThrow('Run "npm run build" first.');
 });
+
+test('an API response cannot be sniffed, framed or run as a page', async () => {
+  await browser
+    .get('/api/v1/health')
+    .expect('X-Content-Type-Options', 'nosniff')
+    .expect('Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'");
+});

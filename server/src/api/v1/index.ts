@@ -18,12 +18,12 @@ import { createSubscriptionsRouter } from './subscriptions';
 /** Routers declare full paths and are mounted without a prefix, so that the routes can be enumerated. */
 export function createApiRouter(context: ServerContext): Router {
   const router = Router();
+  // The routers above `requireUser` authenticate themselves, or are public.
+  router.use(createRoutinesRouter(context));
   // Uploads stream their bodies, JSON pose tracks included, so they come before the JSON parser.
   router.use(createStudioUploadsRouter(context));
   router.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
-  // These authenticate themselves: their reads check the token in the statement that fetches the data.
-  router.use(createRoutinesRouter(context));
   router.use(createSessionsRouter(context));
   router.use(createProgressRouter(context));
 

@@ -4,12 +4,13 @@ import type { ServerContext } from '../../context';
 import { listProgress, saveProgress } from '../../controllers/progress';
 import { getBearerToken, getCurrentUser, requireUser } from '../../middleware/authenticate';
 import { parseInput } from '../../middleware/parseInput';
+import { sendJson } from '../../middleware/sendJson';
 
 export function createProgressRouter(context: ServerContext): Router {
   const router = Router();
 
   router.get('/progress', async (request, response) => {
-    response.type('json').end(await listProgress(context, getBearerToken(request)));
+    sendJson(response, await listProgress(context, getBearerToken(request)));
   });
 
   router.post('/progress', requireUser(context), async (request, response) => {

@@ -5,6 +5,7 @@ import { getRoutine, listRoutines } from '../../controllers/routines';
 import { getBearerToken } from '../../middleware/authenticate';
 import { parseId } from '../../middleware/parseId';
 import { parseInput } from '../../middleware/parseInput';
+import { sendJson } from '../../middleware/sendJson';
 
 export function createRoutinesRouter(context: ServerContext): Router {
   const router = Router();
@@ -17,7 +18,8 @@ export function createRoutinesRouter(context: ServerContext): Router {
   });
 
   router.get('/routines/:routineId', async (request, response) => {
-    response.json(await getRoutine(context, getBearerToken(request), parseId(request.params.routineId)));
+    const routine = await getRoutine(context, getBearerToken(request), parseId(request.params.routineId));
+    sendJson(response, JSON.stringify(routine));
   });
 
   return router;

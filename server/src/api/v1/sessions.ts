@@ -16,13 +16,14 @@ import {
 import { getBearerToken, getCurrentUser, requireUser } from '../../middleware/authenticate';
 import { parseId } from '../../middleware/parseId';
 import { parseInput } from '../../middleware/parseInput';
+import { sendJson } from '../../middleware/sendJson';
 
 export function createSessionsRouter(context: ServerContext): Router {
   const router = Router();
 
   router.get('/sessions', async (request, response) => {
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    response.type('json').end(await listSessions(context, getBearerToken(request), cursor));
+    sendJson(response, await listSessions(context, getBearerToken(request), cursor));
   });
 
   router.use('/sessions', requireUser(context));
