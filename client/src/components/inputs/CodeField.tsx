@@ -6,11 +6,20 @@ interface CodeFieldProps {
   label: string;
   value: string;
   onChange: (digits: string) => void;
+  /** Called after `onChange` when the input has become a different, complete code. */
+  onComplete: (code: string) => void;
 }
 
 /** One real input over six drawn boxes, so that paste, autofill and backspace work as the platform's do. */
-export function CodeField({ label, value, onChange }: CodeFieldProps) {
+export function CodeField({ label, value, onChange, onComplete }: CodeFieldProps) {
   const activeIndex = Math.min(value.length, SIGN_IN_CODE_LENGTH - 1);
+
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    onChange(digits);
+    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== value) onComplete(digits);
+  }
+
   return (
     <View>
       <View className="flex-row gap-2" aria-hidden>
@@ -26,7 +35,7 @@ export function CodeField({ label, value, onChange }: CodeFieldProps) {
       <TextInput
         aria-label={label}
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={changeText}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

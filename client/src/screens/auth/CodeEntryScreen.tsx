@@ -32,11 +32,6 @@ export function CodeEntryScreen({ navigation, route }: RootScreenProps<'CodeEntr
     );
   }
 
-  function changeCode(digits: string) {
-    setCode(digits);
-    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) submitCode(digits);
-  }
-
   return (
     <Screen title={t('code.title')} hasBackButton>
       <View className="gap-1">
@@ -44,7 +39,7 @@ export function CodeEntryScreen({ navigation, route }: RootScreenProps<'CodeEntr
         <AppText variant="label">{email}</AppText>
       </View>
       <View className="gap-2">
-        <CodeField label={t('code.label')} value={code} onChange={changeCode} />
+        <CodeField label={t('code.label')} value={code} onChange={setCode} onComplete={submitCode} />
         <ErrorText message={verifyCode.error && getErrorMessage(verifyCode.error)} />
         <AppText variant="caption" color="quiet">
           {t('code.hint', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}

@@ -19,10 +19,8 @@ export function EmailConfirmationDialog({ confirmation, onDismiss }: EmailConfir
   const errorMessage = useSignInErrorMessage(error);
   const [code, setCode] = useState('');
 
-  function changeCode(digits: string): void {
-    setCode(digits);
-    const isNewCode = digits.length === SIGN_IN_CODE_LENGTH && digits !== code;
-    if (isNewCode) confirmGrant({ ...confirmation.grant, code: digits });
+  function submitCode(digits: string): void {
+    confirmGrant({ ...confirmation.grant, code: digits });
   }
 
   return (
@@ -31,13 +29,18 @@ export function EmailConfirmationDialog({ confirmation, onDismiss }: EmailConfir
       message={t('confirmation.message', { email: confirmation.email })}
       onDismiss={onDismiss}
     >
-      <CodeField label={t('confirmation.codeLabel')} value={code} onChange={changeCode} />
+      <CodeField
+        label={t('confirmation.codeLabel')}
+        value={code}
+        onChange={setCode}
+        onComplete={submitCode}
+      />
       <ErrorText message={errorMessage} />
       <Button
         label={t('confirmation.submit')}
         isBusy={isPending}
         isDisabled={code.length < SIGN_IN_CODE_LENGTH}
-        onPress={() => confirmGrant({ ...confirmation.grant, code })}
+        onPress={() => submitCode(code)}
       />
       <Button label={t('common:actions.cancel')} variant="secondary" onPress={onDismiss} />
     </Dialog>
