@@ -5,6 +5,7 @@ import { SEARCH_CROP_COUNT } from '@glowstep/core/pose/searchCrops';
 import { createTracker } from '@glowstep/core/pose/tracker';
 import { trackFrame } from '@glowstep/core/pose/trackFrame';
 import type { Pose, PoseFrame, PoseTrack, Size } from '@glowstep/core/pose/types';
+import { clampValue } from '@glowstep/core/scoring/statistics';
 import { probeVideo } from '../ffmpeg/probeVideo';
 import { decodeFrames } from './decodeFrames';
 import { loadGuideModel } from './loadPoseModel';
@@ -28,7 +29,7 @@ function getDecodedSize({ width, height }: Size): Size {
 }
 
 function roundFraction(value: number, decimalCount: number): number {
-  return Number(Math.min(1, Math.max(0, value)).toFixed(decimalCount));
+  return Number(clampValue(value, 0, 1).toFixed(decimalCount));
 }
 
 function toStoredPose(pose: Pose | null): Pose {
@@ -50,7 +51,7 @@ export async function trackVideo(
 ): Promise<PoseTrack> {
   const video = await probeVideo(videoPath, signal);
   const runModel = await loadGuideModel();
-  const fps = Math.min(MAX_TRACKING_FPS, Math.max(MIN_TRACKING_FPS, Math.round(video.fps)));
+  const fps = clampValue(Math.round(video.fps), MIN_TRACKING_FPS, MAX_TRACKING_FPS);
   const frameCount = Math.ceil((video.durationMs * fps) / 1000);
   const timeoutMs = BASE_TIMEOUT_MS + frameCount * TIMEOUT_PER_FRAME_MS;
 

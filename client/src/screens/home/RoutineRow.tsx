@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Routine } from '@glowstep/core/contract/routines';
+import { clampValue } from '@glowstep/core/scoring/statistics';
 import { IconButton } from '../../components/buttons/IconButton';
 import { RecyclingList } from '../../components/lists/RecyclingList';
 import { RoutineCard } from '../../components/routines/RoutineCard';
@@ -38,7 +39,7 @@ export function RoutineRow({ title, routines, onSeeAll }: RoutineRowProps) {
             horizontal
             data={routines.slice(0, MAX_ROUTINE_COUNT)}
             renderItem={({ item }) => (
-              <View className="px-1.5" style={{ width: CELL_WIDTH * Math.min(Math.max(fontScale, 1), 1.5) }}>
+              <View className="px-1.5" style={{ width: CELL_WIDTH * clampValue(fontScale, 1, 1.5) }}>
                 <RoutineCard routine={item} hasBadge={!isSubscribed} />
               </View>
             )}
